@@ -1,0 +1,45 @@
+"""Photo files under PHOTO_DIRECTORY, sharded by the first two characters of the storage key."""
+
+import os
+import re
+import secrets
+from pathlib import Path
+
+from greenpin.photos.encoding import EncodedPhoto
+
+STORAGE_KEY_PATTERN = re.compile(r"[0-9a-f]{32}")
+
+
+def generate_storage_key() -> str:
+    return secrets.token_hex(16)
+
+
+def get_photo_path(photo_directory: Path, storage_key: str) -> Path:
+    return photo_directory / storage_key[:2] / f"{storage_key}.jpg"
+
+
+def get_thumbnail_path(photo_directory: Path, storage_key: str) -> Path:
+    return photo_directory / storage_key[:2] / f"{storage_key}-thumbnail.jpg"
+
+
+def write_photo_files(photo_directory: Path, storage_key: str, photo: EncodedPhoto) -> None:
+    try:
+        write_file(get_photo_path(photo_directory, storage_key), photo.jpeg)
+        write_file(get_thumbnail_path(photo_directory, storage_key), photo.thumbnail_jpeg)
+    except OSError:
+        delete_photo_files(photo_directory, storage_key)
+        raise
+
+
+def write_file(path: Path, content: bytes) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        # The app deletes its copy once the action is acknowledged.
+        os.fsync(file.fileno())
+
+
+def delete_photo_files(photo_directory: Path, storage_key: str) -> None:
+    get_photo_path(photo_directory, storage_key).unlink(missing_ok=True)
+    get_thumbnail_path(photo_directory, storage_key).unlink(missing_ok=True)

@@ -1,0 +1,64 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from pathlib import Path
+
+from fastapi import APIRouter, UploadFile
+from fastapi.responses import FileResponse
+
+from greenpin.callers import IdentifiedCallerDep
+from greenpin.dependencies import SessionDep, SettingsDep
+from greenpin.errors import ApiError
+from greenpin.photos.encoding import encode_photo
+from greenpin.photos.files import STORAGE_KEY_PATTERN, get_photo_path, get_thumbnail_path
+from greenpin.photos.schemas import UploadedPhoto
+from greenpin.photos.service import store_photo
+
+router = APIRouter(prefix="/photos", tags=["photos"])
+
+MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+
+# One decoded image at a time bounds the memory of a server process.
+encoding_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-encoding")
+
+
+class JpegResponse(FileResponse):
+    media_type = "image/jpeg"
+
+
+@router.post("")
+async def upload_photo(
+    file: UploadFile, caller: IdentifiedCallerDep, session: SessionDep, settings: SettingsDep
+) -> UploadedPhoto:
+    """Stores a photo, which expires unless its uploader attaches it within 24 hours."""
+    if file.size is not None and file.size > MAX_UPLOAD_BYTES:
+        message = f"file must be at most {MAX_UPLOAD_BYTES} bytes, received {file.size}"
+        raise ApiError(413, "photo_too_large", message)
+    # Returns the connection that authenticated the caller to the pool during the encoding.
+    await session.commit()
+    encoded_photo = await asyncio.wrap_future(encoding_executor.submit(encode_photo, file.file))
+    photo = await store_photo(
+        session,
+        encoded_photo=encoded_photo,
+        caller=caller,
+        photo_directory=settings.photo_directory,
+    )
+    return UploadedPhoto.model_validate(photo)
+
+
+@router.get("/{storage_key}", response_class=JpegResponse)
+def get_photo(storage_key: str, settings: SettingsDep) -> JpegResponse:
+    return build_jpeg_response(storage_key, get_photo_path(settings.photo_directory, storage_key))
+
+
+@router.get("/{storage_key}/thumbnail", response_class=JpegResponse)
+def get_thumbnail(storage_key: str, settings: SettingsDep) -> JpegResponse:
+    path = get_thumbnail_path(settings.photo_directory, storage_key)
+    return build_jpeg_response(storage_key, path)
+
+
+def build_jpeg_response(storage_key: str, path: Path) -> JpegResponse:
+    if not STORAGE_KEY_PATTERN.fullmatch(storage_key) or not path.is_file():
+        raise ApiError(404, "photo_not_found", "storageKey names no photo")
+    # "private" keeps a removed photo out of shared caches.
+    headers = {"Cache-Control": "private, max-age=604800, immutable"}
+    return JpegResponse(path, media_type=JpegResponse.media_type, headers=headers)

@@ -1,0 +1,92 @@
+"""The life cycle of a photo: uploaded, attached to an event, expired, purged."""
+
+import logging
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+from pathlib import Path
+from uuid import UUID
+
+from anyio import to_thread
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from greenpin.actions.schemas import PhotoReference
+from greenpin.callers import Caller
+from greenpin.errors import ApiError
+from greenpin.models import DumpEvent, Photo
+from greenpin.photos.encoding import EncodedPhoto
+from greenpin.photos.files import delete_photo_files, generate_storage_key, write_photo_files
+
+logger = logging.getLogger(__name__)
+
+UNATTACHED_PHOTO_LIFETIME = timedelta(hours=24)
+
+
+async def store_photo(
+    session: AsyncSession, *, encoded_photo: EncodedPhoto, caller: Caller, photo_directory: Path
+) -> Photo:
+    """Commits the row before writing the files, so that a crash leaves no untracked file."""
+    photo = Photo(
+        storage_key=generate_storage_key(),
+        width=encoded_photo.width,
+        height=encoded_photo.height,
+        uploader_hash=caller.primary_hash,
+        expires_at=datetime.now(UTC) + UNATTACHED_PHOTO_LIFETIME,
+    )
+    session.add(photo)
+    await session.commit()
+    try:
+        await to_thread.run_sync(
+            write_photo_files, photo_directory, photo.storage_key, encoded_photo
+        )
+    except OSError as error:
+        logger.error("Cannot write to PHOTO_DIRECTORY: %s", error.strerror)
+        raise ApiError(503, "unavailable", "the photo storage is unavailable") from error
+    return photo
+
+
+async def attach_photos(
+    session: AsyncSession, *, references: Sequence[PhotoReference], event: DumpEvent, caller: Caller
+) -> None:
+    for index, reference in enumerate(references):
+        photo_id = await session.scalar(
+            update(Photo)
+            .where(
+                Photo.storage_key == reference.storage_key,
+                Photo.uploader_hash.in_(caller.identity_hashes),
+                Photo.expires_at > func.now(),
+            )
+            .values(
+                dump_id=event.dump_id,
+                event_id=event.id,
+                sort_index=index,
+                taken_at=reference.taken_at,
+                uploader_hash=None,
+                expires_at=None,
+            )
+            .returning(Photo.id)
+        )
+        if photo_id is None:
+            message = f"photos.{index}.storageKey names no unattached upload of this caller"
+            raise ApiError(422, "photo_not_found", message)
+
+
+async def expire_event_photos(session: AsyncSession, *, event_id: UUID) -> None:
+    """Detaches the event's photos. purge_expired_photos deletes them after the commit."""
+    await session.execute(
+        update(Photo)
+        .where(Photo.event_id == event_id)
+        .values(dump_id=None, event_id=None, sort_index=None, taken_at=None, expires_at=func.now())
+    )
+
+
+async def purge_expired_photos(session: AsyncSession, *, photo_directory: Path) -> None:
+    """Deletes the files before the commit, so that an interrupted run is repeated in full."""
+    expired_ids = (
+        select(Photo.id).where(Photo.expires_at <= func.now()).with_for_update(skip_locked=True)
+    )
+    storage_keys = await session.scalars(
+        delete(Photo).where(Photo.id.in_(expired_ids)).returning(Photo.storage_key)
+    )
+    for storage_key in storage_keys:
+        await to_thread.run_sync(delete_photo_files, photo_directory, storage_key)
