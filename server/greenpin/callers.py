@@ -17,6 +17,8 @@ from greenpin.errors import ApiError
 from greenpin.locks import LockSpace, acquire_lock, derive_lock_key
 from greenpin.models import User
 
+HashPurpose = Literal["user", "install", "author", "email", "reset_code", "flag", "network"]
+
 
 @dataclass(frozen=True)
 class Caller:
@@ -30,9 +32,7 @@ class Caller:
         return self.identity_hashes[0]
 
 
-def hash_identifier(
-    purpose: Literal["user", "install", "author"], identifier: UUID, settings: Settings
-) -> bytes:
+def hash_identifier(purpose: HashPurpose, identifier: UUID | str, settings: Settings) -> bytes:
     secret_key = settings.secret_key.get_secret_value().encode()
     return hmac.digest(secret_key, f"{purpose}:{identifier}".encode(), "sha256")[:16]
 

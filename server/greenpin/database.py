@@ -1,8 +1,13 @@
 """Engine and session construction, and the Alembic entry point."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, make_url
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import URL, NullPool, create_engine, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -23,6 +28,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         build_driver_url(database_url),
         pool_size=10,
         max_overflow=0,
+        # Replaces the connections that a PostgreSQL restart closed, without failing a request.
+        pool_pre_ping=True,
         # Bound parameters hold coordinates and e-mail addresses, which must not reach the logs.
         hide_parameters=True,
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
@@ -33,6 +40,18 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 
+@asynccontextmanager
+async def open_standalone_session(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Yields a session on an engine of its own, for a job or a command, and then commits."""
+    engine = create_database_engine(database_url)
+    try:
+        async with create_session_factory(engine)() as session:
+            yield session
+            await session.commit()
+    finally:
+        await engine.dispose()
+
+
 def build_alembic_config(database_url: str) -> Config:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", "greenpin:migrations")
@@ -41,3 +60,10 @@ def build_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str, revision: str = "head") -> None:
     command.upgrade(build_alembic_config(database_url), revision)
+
+
+def is_database_migrated(database_url: str) -> bool:
+    scripts = ScriptDirectory.from_config(build_alembic_config(database_url))
+    with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+    return revision == scripts.get_current_head()

@@ -30,15 +30,15 @@ ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
 }
 
 
-class ApiError(Exception):
+class ApiError(HTTPException):
+    """An HTTPException, because FastAPI turns any other error in reading a body into a 400."""
+
     def __init__(
         self, status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
     ) -> None:
-        super().__init__(message)
-        self.status_code = status_code
+        super().__init__(status_code, message, headers)
         self.code = code
         self.message = message
-        self.headers = headers
 
     def build_response(self) -> JSONResponse:
         body = {"code": self.code, "message": self.message}

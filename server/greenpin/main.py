@@ -1,12 +1,17 @@
 """Builds the FastAPI application from its settings and collaborators."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
 
+from greenpin.accounts.auth_router import router as auth_router
+from greenpin.accounts.facebook import FacebookVerifier
+from greenpin.accounts.router import router as accounts_router
 from greenpin.actions.router import router as actions_router
+from greenpin.activity.router import router as activity_router
 from greenpin.badges.router import router as badges_router
 from greenpin.config import Settings
 from greenpin.database import create_database_engine, create_session_factory
@@ -15,37 +20,37 @@ from greenpin.errors import ERROR_RESPONSES, add_error_handlers
 from greenpin.events.router import router as events_router
 from greenpin.exports.router import router as exports_router
 from greenpin.health.router import router as health_router
+from greenpin.limits.body_size import BodySizeLimitMiddleware
+from greenpin.limits.ip_rate import IpRateLimiter
+from greenpin.live.hub import LiveHub
+from greenpin.live.router import router as live_router
+from greenpin.mail.outbox import MailSender
+from greenpin.moderation.router import router as moderation_router
 from greenpin.open311.router import router as open311_router
 from greenpin.pages.router import router as pages_router
 from greenpin.photos.router import router as photos_router
 from greenpin.search.router import router as search_router
+from greenpin.support.router import router as support_router
 from greenpin.tiles.router import router as tiles_router
-
-ROUTERS = (
-    tiles_router,
-    photos_router,
-    # /dumps/summary must be matched before /dumps/{dump_id}.
-    search_router,
-    dumps_router,
-    actions_router,
-    events_router,
-    badges_router,
-    exports_router,
-    pages_router,
-    open311_router,
-    health_router,
-)
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    engine = create_database_engine(app.state.settings.database_url)
+    database_url = app.state.settings.database_url
+    engine = create_database_engine(database_url)
     app.state.session_factory = create_session_factory(engine)
+    app.state.live_hub = LiveHub()
+    listener = asyncio.create_task(app.state.live_hub.run_listener(database_url))
     yield
+    listener.cancel()
+    await asyncio.wait([listener])
     await engine.dispose()
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(
+    settings: Settings, *, mail_sender: MailSender, facebook_verifier: FacebookVerifier | None
+) -> FastAPI:
+    """With facebook_verifier None, Facebook sign-in answers 503."""
     app = FastAPI(
         title="Greenpin",
         version=version("greenpin"),
@@ -57,7 +62,30 @@ def create_app(settings: Settings) -> FastAPI:
         redoc_url=None,
     )
     app.state.settings = settings
+    app.state.mail_sender = mail_sender
+    app.state.facebook_verifier = facebook_verifier
+    app.add_middleware(BodySizeLimitMiddleware)
     add_error_handlers(app)
-    for router in ROUTERS:
-        app.include_router(router)
+    include_routers(app, limiter=IpRateLimiter(settings))
     return app
+
+
+def include_routers(app: FastAPI, *, limiter: IpRateLimiter) -> None:
+    app.include_router(tiles_router)
+    app.include_router(photos_router, dependencies=limiter.build_dependencies("photos", "POST"))
+    # /dumps/summary must be matched before /dumps/{dump_id}.
+    app.include_router(search_router)
+    app.include_router(dumps_router)
+    app.include_router(actions_router, dependencies=limiter.build_dependencies("actions", "POST"))
+    app.include_router(events_router)
+    app.include_router(moderation_router, dependencies=limiter.build_dependencies("flags", "POST"))
+    app.include_router(auth_router, dependencies=limiter.build_dependencies("sign_in", "POST"))
+    app.include_router(accounts_router)
+    app.include_router(activity_router)
+    app.include_router(badges_router)
+    app.include_router(exports_router, dependencies=limiter.build_dependencies("exports", "GET"))
+    app.include_router(support_router, dependencies=limiter.build_dependencies("support", "POST"))
+    app.include_router(pages_router)
+    app.include_router(open311_router)
+    app.include_router(live_router)
+    app.include_router(health_router)

@@ -8,6 +8,7 @@ from httpx import ASGITransport, AsyncClient
 from psycopg.rows import dict_row
 
 from dev.database import create_temporary_database
+from dev.fakes import FakeFacebookVerifier
 from dev.settings import DevelopmentSettings
 from greenpin.accounts.tokens import create_token
 from greenpin.enums import AuthProvider
@@ -43,8 +44,26 @@ def settings(database_url, tmp_path):
 
 
 @pytest.fixture
-async def app(settings, database):
-    app = create_app(settings)
+def sent_mails():
+    return []
+
+
+@pytest.fixture
+def mail_sender(sent_mails):
+    async def record_mail(mail):
+        sent_mails.append(mail)
+
+    return record_mail
+
+
+@pytest.fixture
+def facebook_verifier():
+    return FakeFacebookVerifier()
+
+
+@pytest.fixture
+async def app(settings, database, mail_sender, facebook_verifier):
+    app = create_app(settings, mail_sender=mail_sender, facebook_verifier=facebook_verifier)
     async with app.router.lifespan_context(app):
         yield app
 
