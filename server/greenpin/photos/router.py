@@ -8,6 +8,7 @@ from fastapi.responses import FileResponse
 from greenpin.callers import IdentifiedCallerDep
 from greenpin.dependencies import SessionDep, SettingsDep
 from greenpin.errors import ApiError
+from greenpin.photos.decoding import PhotoTooLargeError
 from greenpin.photos.encoding import encode_photo
 from greenpin.photos.files import STORAGE_KEY_PATTERN, get_photo_path, get_thumbnail_path
 from greenpin.photos.schemas import UploadedPhoto
@@ -32,7 +33,7 @@ async def upload_photo(
     """Stores a photo, which expires unless its uploader attaches it within 24 hours."""
     if file.size is not None and file.size > MAX_UPLOAD_BYTES:
         message = f"file must be at most {MAX_UPLOAD_BYTES} bytes, received {file.size}"
-        raise ApiError(413, "photo_too_large", message)
+        raise PhotoTooLargeError(message)
     # Returns the connection that authenticated the caller to the pool during the encoding.
     await session.commit()
     encoded_photo = await asyncio.wrap_future(encoding_executor.submit(encode_photo, file.file))

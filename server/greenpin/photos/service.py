@@ -22,16 +22,24 @@ logger = logging.getLogger(__name__)
 UNATTACHED_PHOTO_LIFETIME = timedelta(hours=24)
 
 
-async def store_photo(
-    session: AsyncSession, *, encoded_photo: EncodedPhoto, caller: Caller, photo_directory: Path
+def build_unattached_photo(
+    *, storage_key: str, encoded_photo: EncodedPhoto, caller: Caller
 ) -> Photo:
-    """Commits the row before writing the files, so that a crash leaves no untracked file."""
-    photo = Photo(
-        storage_key=generate_storage_key(),
+    return Photo(
+        storage_key=storage_key,
         width=encoded_photo.width,
         height=encoded_photo.height,
         uploader_hash=caller.primary_hash,
         expires_at=datetime.now(UTC) + UNATTACHED_PHOTO_LIFETIME,
+    )
+
+
+async def store_photo(
+    session: AsyncSession, *, encoded_photo: EncodedPhoto, caller: Caller, photo_directory: Path
+) -> Photo:
+    """Commits the row before writing the files, so that a crash leaves no untracked file."""
+    photo = build_unattached_photo(
+        storage_key=generate_storage_key(), encoded_photo=encoded_photo, caller=caller
     )
     session.add(photo)
     await session.commit()
