@@ -28,9 +28,10 @@ async def load_dump_detail(
 ) -> DumpDetail:
     rows = await session.execute(select(*PUBLIC_DUMP_COLUMNS).where(Dump.id == dump_id))
     dump = rows.mappings().one_or_none()
-    if dump is None:
-        raise DumpNotFoundError(dump_id)
     events = await load_public_events(session, dump_id=dump_id, caller=caller, settings=settings)
+    # events is empty if the dump was deleted between the two queries.
+    if dump is None or not events:
+        raise DumpNotFoundError(dump_id)
     return DumpDetail.model_validate({**dump, "events": events})
 
 

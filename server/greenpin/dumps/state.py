@@ -36,13 +36,19 @@ def apply_events(dump: Dump, events: Sequence[DumpEvent]) -> None:
         dump.last_event_at = event.created_at
     dump.anonymous = dump.created_by is None
     dump.status = DumpStatus.CLEANED if dump.cleaned_at else DumpStatus.REPORTED
+    apply_size_and_types(dump, events)
 
-    # If every event that had a size and types was deleted, the dump keeps its current values.
+
+def apply_size_and_types(dump: Dump, events: Sequence[DumpEvent]) -> None:
+    """The dump has the largest size and all waste types of the reports merged into it."""
     sizes = [event.size for event in events if event.size]
-    if sizes:
-        reported_types = {waste_type for event in events for waste_type in event.types or ()}
-        dump.size = max(sizes, key=list(DumpSize).index)
-        dump.types = [waste_type for waste_type in WasteType if waste_type in reported_types]
+    types = {waste_type for event in events for waste_type in event.types or ()}
+    # Deleting the first report removes its note, photos and author, but not its size and types.
+    if all(event.kind != EventKind.CREATED for event in events):
+        sizes.append(dump.size)
+        types.update(dump.types)
+    dump.size = max(sizes, key=list(DumpSize).index)
+    dump.types = [waste_type for waste_type in WasteType if waste_type in types]
 
 
 async def publish_change(
