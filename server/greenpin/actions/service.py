@@ -67,7 +67,9 @@ async def apply_action(
             country_code=dump.country_code,
             old_status=old_status,
         )
-        awarded_badges = await recompute_badges(session, user_id=caller.user.id)
+        awarded_badges = await recompute_badges(
+            session, user_id=caller.user.id, changed_at=received_at
+        )
 
     is_create = isinstance(action, CreateAction)
     receipt = ActionReceipt(

@@ -18,7 +18,9 @@ async def load_award_times(session: AsyncSession, *, user_id: UUID) -> dict[Badg
     return {row.badge_code: row.awarded_at for row in rows}
 
 
-async def recompute_badges(session: AsyncSession, *, user_id: UUID) -> list[BadgeCode]:
+async def recompute_badges(
+    session: AsyncSession, *, user_id: UUID, changed_at: datetime
+) -> list[BadgeCode]:
     """Makes the awards match the credits, and returns the new ones. Needs the caller lock."""
     counts = await count_metrics(session, user_id=user_id, limit=MAX_THRESHOLD)
     earned_codes = [badge.code for badge in BADGES if counts[badge.metric] >= badge.threshold]
@@ -32,7 +34,9 @@ async def recompute_badges(session: AsyncSession, *, user_id: UUID) -> list[Badg
             )
         )
     new_codes = [code for code in earned_codes if code not in awarded_codes]
-    session.add_all(BadgeAward(user_id=user_id, badge_code=code) for code in new_codes)
+    session.add_all(
+        BadgeAward(user_id=user_id, badge_code=code, awarded_at=changed_at) for code in new_codes
+    )
     return new_codes
 
 

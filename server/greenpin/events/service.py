@@ -49,16 +49,17 @@ async def delete_event_rows(session: AsyncSession, *, event_id: UUID, settings: 
     if dump is None:
         raise EventNotFoundError(event_id)
 
+    deleted_at = datetime.now(UTC)
     await expire_event_photos(session, event_id=event_id)
     await session.execute(delete(DumpEvent).where(DumpEvent.id == event_id))
     if author_id:
-        await recompute_badges(session, user_id=author_id)
+        await recompute_badges(session, user_id=author_id, changed_at=deleted_at)
 
     old_status = dump.status
     remaining_events = await load_events(session, dump_id=dump.id)
     if remaining_events:
         apply_events(dump, remaining_events)
-        dump.updated_at = datetime.now(UTC)
+        dump.updated_at = deleted_at
     else:
         await session.delete(dump)
     new_status = dump.status if remaining_events else None
