@@ -10,10 +10,17 @@ from psycopg.rows import dict_row
 from dev.database import create_temporary_database
 from dev.fakes import FakeFacebookVerifier
 from dev.settings import DevelopmentSettings
+from greenpin.accounts.passwords import password_context
 from greenpin.accounts.tokens import create_token
 from greenpin.enums import AuthProvider
 from greenpin.main import create_app
 from greenpin.models import Base, CountryArea, User
+
+
+@pytest.fixture(scope="session", autouse=True)
+def reduce_bcrypt_cost():
+    """rounds=4 takes 1 ms a hash, where the default of 12 takes 250 ms."""
+    password_context.update(bcrypt_sha256__rounds=4)
 
 
 @pytest.fixture(scope="session")

@@ -21,6 +21,8 @@ logger = logging.getLogger(__name__)
 GRAPH_URL = "https://graph.facebook.com"
 JWKS_URL = "https://limited.facebook.com/.well-known/oauth/openid/jwks/"
 ISSUERS = ("https://www.facebook.com", "https://facebook.com", "https://limited.facebook.com")
+# debug_token answers 400 with this code when input_token belongs to another app.
+INVALID_PARAMETER_ERROR_CODE = 100
 # Two requests must fit in the app's sign-in timeout of 15 s.
 REQUEST_TIMEOUT_SECONDS = 5
 CLOCK_SKEW_SECONDS = 30
@@ -86,19 +88,22 @@ class FacebookClient:
         return self.keys_by_id[key_id]
 
     async def fetch_json(self, url: str, **params: str) -> dict[str, Any]:
-        """debug_token reports an invalid input_token with a 200, so any error status is ours."""
         try:
             response = await self.http_client.get(
                 url, params=params, timeout=REQUEST_TIMEOUT_SECONDS
             )
-            return dict(response.raise_for_status().json())
-        except httpx.HTTPStatusError as error:
-            cause = f"status {error.response.status_code}"
-        except (httpx.HTTPError, httpx.InvalidURL, ValueError, TypeError) as error:
-            cause = type(error).__name__
-        # The text of an httpx error quotes the query string, which holds both tokens.
-        logger.warning("Request to %s failed: %s", url, cause)
-        raise FacebookUnavailableError(f"the request to Facebook failed: {cause}")
+            body: dict[str, Any] = response.json()
+        except (httpx.HTTPError, httpx.InvalidURL, ValueError) as error:
+            # The text of an httpx error can quote the query string, which holds both tokens.
+            logger.warning("Request to %s failed: %s", url, type(error).__name__)
+            raise FacebookUnavailableError("Facebook sent no usable response") from error
+        if response.is_success:
+            return body
+        error_code = body.get("error", {}).get("code")
+        logger.warning("%s answered %d with error code %s", url, response.status_code, error_code)
+        if error_code == INVALID_PARAMETER_ERROR_CODE:
+            raise FacebookRejectedError("accessToken was not issued to this app")
+        raise FacebookUnavailableError(f"Facebook answered with status {response.status_code}")
 
 
 def build_profile(facebook_id: str, fields: dict[str, Any]) -> FacebookProfile:

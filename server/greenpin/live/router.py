@@ -5,9 +5,10 @@ The client sends {"bbox": "west,south,east,north"} whenever its area changes, an
 """
 
 from contextlib import suppress
+from typing import Annotated
 
 import anyio
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from greenpin.bounds import BoundsField
@@ -26,7 +27,9 @@ class AreaFrame(ApiModel):
 
 
 @router.websocket("/live")
-async def stream_changes(websocket: WebSocket, bbox: BoundsField | None = None) -> None:
+async def stream_changes(
+    websocket: WebSocket, bbox: Annotated[BoundsField | None, Query()] = None
+) -> None:
     hub: LiveHub = websocket.app.state.live_hub
     with anyio.move_on_after(LISTENER_TIMEOUT_SECONDS):
         await hub.listening.wait()

@@ -29,13 +29,18 @@ class RedactingFormatter(logging.Formatter):
     """Omits exception messages, which can quote input: PostgreSQL's include the failing row."""
 
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
-        sections = []
+        errors: list[BaseException] = []
         error = exc_info[1]
-        while error is not None:
-            frames = "".join(traceback.format_tb(error.__traceback__))
-            sections.append(f"{frames}{type(error).__module__}.{type(error).__qualname__}")
+        # `raise error from error` makes the chain circular.
+        while error is not None and error not in errors:
+            errors.append(error)
             error = error.__cause__
-        return "\nCaused by:\n".join(sections)
+        return "\nCaused by:\n".join(map(format_frames_and_type, errors))
+
+
+def format_frames_and_type(error: BaseException) -> str:
+    frames = "".join(traceback.format_tb(error.__traceback__))
+    return f"{frames}{type(error).__module__}.{type(error).__qualname__}"
 
 
 class AccessLogMiddleware:
