@@ -5,13 +5,12 @@ The client sends {"bbox": "west,south,east,north"} whenever its area changes, an
 """
 
 from contextlib import suppress
-from typing import Annotated
 
 import anyio
-from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import ValidationError
 
-from greenpin.bounds import BoundsField
+from greenpin.bounds import BoundsField, parse_bounds
 from greenpin.live.hub import LiveHub, Subscription
 from greenpin.schemas import ApiModel
 
@@ -27,9 +26,12 @@ class AreaFrame(ApiModel):
 
 
 @router.websocket("/live")
-async def stream_changes(
-    websocket: WebSocket, bbox: Annotated[BoundsField | None, Query()] = None
-) -> None:
+async def stream_changes(websocket: WebSocket, bbox: str | None = None) -> None:
+    try:
+        bounds = parse_bounds(bbox) if bbox else None
+    except ValueError as error:
+        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, str(error)) from error
+
     hub: LiveHub = websocket.app.state.live_hub
     with anyio.move_on_after(LISTENER_TIMEOUT_SECONDS):
         await hub.listening.wait()
@@ -38,7 +40,7 @@ async def stream_changes(
         return
 
     try:
-        with hub.open_subscription(bbox) as subscription:
+        with hub.open_subscription(bounds) as subscription:
             await websocket.accept()
             await exchange_frames(websocket, subscription)
     except* WebSocketDisconnect:
