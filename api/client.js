@@ -1,0 +1,50 @@
+import axios from 'axios';
+import {createContext, useContext} from 'react';
+import {convertToApiError} from './ApiError';
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+/** Overrides the session's token for one request. A token of null sends no header. */
+export const buildAuthorizationHeader = token => ({
+    Authorization: token ? `Bearer ${token}` : false
+});
+
+/**
+ * Returns an axios instance that rejects with ApiError.
+ *
+ * @param {object} options
+ * @param {string} options.apiUrl
+ * @param {import('axios').AxiosAdapter} options.httpAdapter
+ * @param {string} options.installId
+ * @param {{getToken: () => ?string, expireToken: (token: string) => Promise<void>}} options.session
+ */
+export const createApiClient = ({apiUrl, httpAdapter, installId, session}) => {
+    const client = axios.create({
+        baseURL: apiUrl,
+        adapter: httpAdapter,
+        timeout: DEFAULT_TIMEOUT_MS,
+        headers: {'X-Install-Id': installId}
+    });
+
+    client.interceptors.request.use(request => {
+        if (!request.headers.has('Authorization')) {
+            request.headers.set(buildAuthorizationHeader(session.getToken()));
+        }
+        return request;
+    });
+
+    client.interceptors.response.use(null, async error => {
+        const authorization = error.config?.headers.get('Authorization');
+        if (error.response?.status === 401 && authorization) {
+            await session.expireToken(authorization.replace('Bearer ', ''));
+        }
+        throw convertToApiError(error);
+    });
+
+    return client;
+};
+
+export const ApiClientContext = createContext(null);
+
+/** @returns {import('axios').AxiosInstance} */
+export const useApiClient = () => useContext(ApiClientContext);

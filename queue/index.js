@@ -1,0 +1,3 @@
+export {isUnsent} from './actionStore';
+export {getSyncState} from './getSyncState';
+export {loadQueue} from './loadQueue';

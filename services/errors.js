@@ -1,0 +1,3 @@
+export class PermissionDeniedError extends Error {
+    name = 'PermissionDeniedError';
+}

@@ -1,0 +1,3 @@
+import {formatCoordinates} from './geography';
+
+export const getDumpTitle = dump => dump.placeName ?? formatCoordinates(dump);
