@@ -1,0 +1,2 @@
+export {default as AppNavigation} from './AppNavigation';
+export {navigationRef} from './navigationRef';

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const ActivityScreen = () => <Screen />;
+
+export default ActivityScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const BadgesScreen = () => <Screen />;
+
+export default BadgesScreen;

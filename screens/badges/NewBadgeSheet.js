@@ -1,0 +1,3 @@
+const NewBadgeSheet = () => null;
+
+export default NewBadgeSheet;

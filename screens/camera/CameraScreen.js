@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const CameraScreen = () => <Screen />;
+
+export default CameraScreen;

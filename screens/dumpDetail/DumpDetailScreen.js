@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const DumpDetailScreen = () => <Screen />;
+
+export default DumpDetailScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const PhotoViewerScreen = () => <Screen />;
+
+export default PhotoViewerScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const CountryPickerScreen = () => <Screen />;
+
+export default CountryPickerScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const DumpListScreen = () => <Screen />;
+
+export default DumpListScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const ExportScreen = () => <Screen />;
+
+export default ExportScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const MapScreen = () => <Screen />;
+
+export default MapScreen;

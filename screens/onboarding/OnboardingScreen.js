@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const OnboardingScreen = () => <Screen />;
+
+export default OnboardingScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const DumpUpdateScreen = () => <Screen />;
+
+export default DumpUpdateScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const PinPickerScreen = () => <Screen />;
+
+export default PinPickerScreen;

@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const ReportScreen = () => <Screen />;
+
+export default ReportScreen;

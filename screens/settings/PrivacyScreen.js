@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const PrivacyScreen = () => <Screen />;
+
+export default PrivacyScreen;

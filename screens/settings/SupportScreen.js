@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const SupportScreen = () => <Screen />;
+
+export default SupportScreen;

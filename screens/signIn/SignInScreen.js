@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+const SignInScreen = () => <Screen />;
+
+export default SignInScreen;
