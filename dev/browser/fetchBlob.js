@@ -1,0 +1,1 @@
+export const fetchBlob = async uri => (await fetch(uri)).blob();
