@@ -1,6 +1,6 @@
 """Decodes an upload, in bounded memory, into an upright RGB image without metadata."""
 
-import math
+import os
 import struct
 from typing import BinaryIO
 
@@ -9,15 +9,20 @@ from PIL import ExifTags, Image, ImageOps, PngImagePlugin
 from greenpin.errors import ApiError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# Pillow reports corrupt data through all of these types.
+CORRUPT_DATA_ERRORS = (ArithmeticError, IndexError, OSError, SyntaxError, ValueError, struct.error)
 PHOTO_SIDE_PX = 1600
 MAX_SOURCE_SIDE_PX = 30_000
 
-# Each limit keeps one decoding at about 100 MB. A baseline JPEG is scaled down as it is decoded;
+# Each limit keeps one decoding at about 80 MB. A baseline JPEG is scaled down as it is decoded;
 # a PNG or a progressive JPEG takes up to 8 bytes a pixel, and a WebP 16.
 MAX_BASELINE_JPEG_PIXEL_COUNT = 50_000_000
-MAX_FULL_FRAME_PIXEL_COUNT = 13_000_000
-MAX_WEBP_PIXEL_COUNT = 6_000_000
+MAX_FULL_FRAME_PIXEL_COUNT = 8_000_000
+MAX_WEBP_PIXEL_COUNT = 4_000_000
 
+# A baseline JPEG with one scan per channel is buffered whole, which its header does not reveal.
+# With JPEGMEM, libjpeg refuses a larger buffer than MAX_FULL_FRAME_PIXEL_COUNT needs.
+os.environ.setdefault("JPEGMEM", "70M")
 # The default lets the compressed text chunks of a small PNG expand to 64 million characters.
 PngImagePlugin.MAX_TEXT_MEMORY = 2 * 1024 * 1024
 
@@ -30,49 +35,63 @@ class PhotoTooLargeError(ApiError):
 def decode_image(file: BinaryIO) -> Image.Image:
     try:
         with Image.open(file, formats=ACCEPTED_FORMATS) as source:
-            # open() reads only the header, so this check runs before any pixel is allocated.
-            check_dimensions(source)
-            image = flatten_image(shrink_image(source))
+            image = flatten_image(load_fitted_image(source))
             # Only the orientation is copied: transposing source would rewrite all of its tags,
             # which fails on malformed ones.
-            orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
+            orientation = read_orientation(source)
     except Image.DecompressionBombError as error:
         message = f"file must have at most {MAX_BASELINE_JPEG_PIXEL_COUNT} pixels"
         raise PhotoTooLargeError(message) from error
-    # Pillow's decoders report corrupt data through all of these types.
-    except (OSError, SyntaxError, ValueError, struct.error) as error:
+    except CORRUPT_DATA_ERRORS as error:
         message = "file must be a complete JPEG, PNG or WebP image"
         raise ApiError(422, "invalid_photo", message) from error
     image.getexif()[ExifTags.Base.Orientation] = orientation
     return ImageOps.exif_transpose(image)
 
 
-def get_max_pixel_count(source: Image.Image) -> int:
+def read_orientation(source: Image.Image) -> int:
+    """Returns 1, upright, if the EXIF data is absent or malformed."""
+    try:
+        return int(source.getexif().get(ExifTags.Base.Orientation, 1))
+    except CORRUPT_DATA_ERRORS:
+        return 1
+
+
+def fit_size(size: tuple[int, int], *, max_side_px: int) -> tuple[int, int]:
+    """Unlike Image.thumbnail, it never rounds the short side of a narrow image to 0."""
+    scale = min(max_side_px / max(size), 1)
+    width, height = (max(round(side * scale), 1) for side in size)
+    return width, height
+
+
+def load_fitted_image(source: Image.Image) -> Image.Image:
+    """Checks the dimensions in the header of source before any pixel is allocated."""
+    source_size = source.size
+    fitted_size = fit_size(source_size, max_side_px=PHOTO_SIDE_PX)
+    # draft() makes the decoder scale the image down, or returns None if the decoder cannot.
+    is_scalable = source.draft(None, fitted_size) is not None
+    check_size(source_size, max_pixel_count=get_max_pixel_count(source, is_scalable=is_scalable))
+    if source.mode == "I;16":
+        # convert() clips 16-bit values to 255 instead of scaling them.
+        source = source.point(lambda value: value / 257).convert("L")
+    return source.resize(fitted_size)
+
+
+def get_max_pixel_count(source: Image.Image, *, is_scalable: bool) -> int:
     if source.format == "WEBP":
         return MAX_WEBP_PIXEL_COUNT
-    if source.format == "PNG" or source.info.get("progressive"):
-        return MAX_FULL_FRAME_PIXEL_COUNT
-    return MAX_BASELINE_JPEG_PIXEL_COUNT
+    if is_scalable and not source.info.get("progressive"):
+        return MAX_BASELINE_JPEG_PIXEL_COUNT
+    return MAX_FULL_FRAME_PIXEL_COUNT
 
 
-def check_dimensions(source: Image.Image) -> None:
-    max_pixel_count = get_max_pixel_count(source)
-    if source.width * source.height > max_pixel_count or max(source.size) > MAX_SOURCE_SIDE_PX:
+def check_size(size: tuple[int, int], *, max_pixel_count: int) -> None:
+    width, height = size
+    if width * height > max_pixel_count or max(size) > MAX_SOURCE_SIDE_PX:
         raise PhotoTooLargeError(
-            f"file must have at most {max_pixel_count} pixels and {MAX_SOURCE_SIDE_PX} a side, "
-            f"received a {source.format} of {source.width} x {source.height}"
+            f"file of this format must have at most {max_pixel_count} pixels and "
+            f"{MAX_SOURCE_SIDE_PX} a side, received {width} x {height}"
         )
-
-
-def shrink_image(image: Image.Image) -> Image.Image:
-    if image.mode == "I;16":
-        # convert() clips 16-bit values to 255 instead of scaling them.
-        image = image.point(lambda value: value / 257).convert("L")
-    # A JPEG is scaled during decoding only as far as both sides of the box allow, so a square
-    # box would decode a panorama at full size.
-    width, height = (math.ceil(side * PHOTO_SIDE_PX / max(image.size)) for side in image.size)
-    image.thumbnail((width, height), reducing_gap=1)
-    return image
 
 
 def flatten_image(source: Image.Image) -> Image.Image:

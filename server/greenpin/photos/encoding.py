@@ -6,7 +6,7 @@ from typing import BinaryIO
 
 from PIL import Image
 
-from greenpin.photos.decoding import decode_image
+from greenpin.photos.decoding import decode_image, fit_size
 
 THUMBNAIL_SIDE_PX = 400
 JPEG_QUALITY = 80
@@ -26,8 +26,7 @@ def encode_photo(file: BinaryIO) -> EncodedPhoto:
 
 
 def encode_image(image: Image.Image) -> EncodedPhoto:
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX))
+    thumbnail = image.resize(fit_size(image.size, max_side_px=THUMBNAIL_SIDE_PX))
     return EncodedPhoto(encode_jpeg(image), encode_jpeg(thumbnail), image.width, image.height)
 
 
