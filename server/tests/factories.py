@@ -58,3 +58,22 @@ async def get_dump(client, dump_id):
 
 def count_rows(database, table_name):
     return database.execute(f"SELECT count(*) FROM {table_name}").fetchone()["count"]
+
+
+def backdate_receipts(database, age):
+    """Makes every accepted action older by age, a timedelta."""
+    database.execute("UPDATE action_receipts SET received_at = received_at - %s", [age])
+
+
+async def delete_event(client, event_id):
+    (await client.delete(f"/events/{event_id}")).raise_for_status()
+
+
+async def get_badges(client):
+    """Returns the items of GET /badges by code."""
+    items = (await client.get("/badges")).raise_for_status().json()["items"]
+    return {badge["code"]: badge for badge in items}
+
+
+def list_photo_files(settings):
+    return list(settings.photo_directory.rglob("*.jpg"))
