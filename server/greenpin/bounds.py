@@ -58,4 +58,5 @@ def parse_edge(text: str, *, name: str, max_degrees: int) -> float:
     return degrees
 
 
+# For fields of a model. FastAPI refuses a dataclass as a single query parameter.
 BoundsField = Annotated[Bounds, PlainValidator(parse_bounds, json_schema_input_type=str)]

@@ -24,8 +24,21 @@ class Dump(Base):
     # Reads the computed columns back after an UPDATE; an async session cannot load them lazily.
     __mapper_args__: Mapping[str, Any] = {"eager_defaults": True}
     __table_args__ = (
-        Index("ix_dumps_location", "location", postgresql_using="gist"),
         Index("ix_dumps_geography", text("geography(location)"), postgresql_using="gist"),
+        # These two find the nearest dumps of a distant box or country without visiting others.
+        Index(
+            "ix_dumps_location_geography",
+            "location",
+            text("geography(location)"),
+            postgresql_using="gist",
+        ),
+        Index(
+            "ix_dumps_country_code_geography",
+            "country_code",
+            text("geography(location)"),
+            postgresql_using="gist",
+        ),
+        Index(None, "country_code", "created_at", "id"),
         Index(None, "cell_x", "cell_y"),
         Index(None, "lat", "lng"),
         Index(None, "created_at", "id"),

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, true
+from sqlalchemy import ColumnElement, and_, false, func, true
 
 from greenpin.bounds import Bounds
 from greenpin.enums import DumpSize, DumpStatus, WasteType
@@ -47,7 +47,12 @@ def build_bounds_condition(bounds: Bounds) -> ColumnElement[bool]:
     envelope = func.ST_MakeEnvelope(
         bounds.west, bounds.south, bounds.east, bounds.north, WGS84_SRID
     )
-    return func.ST_Intersects(Dump.location, envelope)
+    # && uses the indexes, but rounds to 32-bit floats and so also matches points just outside.
+    is_inside = and_(
+        Dump.lng.between(bounds.west, bounds.east), Dump.lat.between(bounds.south, bounds.north)
+    )
+    # coalesce hides is_inside from the planner, which would count the box's selectivity twice.
+    return and_(Dump.location.bool_op("&&")(envelope), func.coalesce(is_inside, false()))
 
 
 def build_attribute_conditions(dump_filter: DumpFilter) -> Iterator[ColumnElement[bool]]:

@@ -9,7 +9,11 @@ from pydantic import AfterValidator, BaseModel, BeforeValidator, model_validator
 
 # CLDR's two-letter territories that are groupings, pseudo-locales or "unknown".
 NON_COUNTRY_CODES = {"EU", "EZ", "QO", "UN", "XA", "XB", "ZZ"}
-COUNTRY_CODES = {code for code in Locale("en").territories if code.isalpha()} - NON_COUNTRY_CODES
+COUNTRY_CODES = {
+    code
+    for code in map(str, Locale("en").territories)
+    if code.isalpha() and code not in NON_COUNTRY_CODES
+}
 
 # A query string decodes the unescaped "+" of a UTC offset as a space.
 SPACE_BEFORE_OFFSET = re.compile(r"(:[\d.]+) (\d\d(?::?\d\d)?)$")
