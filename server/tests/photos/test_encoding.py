@@ -46,6 +46,7 @@ async def test_other_metadata_is_dropped(client, option_name):
     assert list_segment_names(image) == ["APP0"]
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL.TiffImagePlugin")
 @pytest.mark.parametrize("image_format", ["JPEG", "WEBP"])
 @pytest.mark.parametrize(
     "tiff",
