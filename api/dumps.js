@@ -1,18 +1,31 @@
 import {useQuery} from '@tanstack/react-query';
+import {ApiError} from './ApiError';
 import {useApiClient} from './client';
 import {QueryScope} from './queryKeys';
 
-/** @returns {Promise<import('./schema').DumpDetail>} */
-const fetchDump = async (client, dumpId) =>
-    (await client.get(`/dumps/${encodeURIComponent(dumpId)}`)).data;
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
-export const useDumpQuery = dumpId => {
+/** @returns {Promise<import('./schema').DumpDetail>} */
+const fetchDump = async (client, dumpId) => {
+    // A link can carry any text, and a dumpId such as 'summary' would reach another route.
+    if (!UUID_PATTERN.test(dumpId)) {
+        const message = `dumpId must be a UUID, received ${dumpId}`;
+        throw new ApiError({status: 404, code: 'dump_not_found', message});
+    }
+    return (await client.get(`/dumps/${dumpId}`)).data;
+};
+
+export const useDumpQuery = (dumpId, options) => {
     const client = useApiClient();
     return useQuery({
         queryKey: [QueryScope.DUMP, dumpId],
-        queryFn: () => fetchDump(client, dumpId)
+        queryFn: () => fetchDump(client, dumpId),
+        ...options
     });
 };
+
+/** Check this before dumpQuery.data, which keeps the last response from before the removal. */
+export const isDumpRemoved = dumpQuery => dumpQuery.error?.code === 'dump_not_found';
 
 /**
  * Lists the reported dumps within 30 m, nearest first.

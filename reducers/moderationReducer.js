@@ -2,18 +2,21 @@ import {createSlice} from '@reduxjs/toolkit';
 
 const initialState = {hiddenEventIds: [], hiddenAuthorKeys: [], hiddenThumbnailUrls: []};
 
+const addMissingItems = (list, items) => list.push(...items.filter(item => !list.includes(item)));
+
 // Content that the user has hidden on this phone.
 export const moderationSlice = createSlice({
     name: 'moderation',
     initialState,
     reducers: {
-        hideEvent: (state, {payload: event}) => {
-            state.hiddenEventIds.push(event.id);
-            // Lists identify a dump's cover photo only by its URL.
-            state.hiddenThumbnailUrls.push(...event.photos.map(photo => photo.thumbnailUrl));
+        hideEvent: (state, {payload: eventId}) => {
+            addMissingItems(state.hiddenEventIds, [eventId]);
         },
         hideAuthor: (state, {payload: authorKey}) => {
-            state.hiddenAuthorKeys.push(authorKey);
+            addMissingItems(state.hiddenAuthorKeys, [authorKey]);
+        },
+        hideThumbnails: (state, {payload: urls}) => {
+            addMissingItems(state.hiddenThumbnailUrls, urls);
         },
         clearHiddenContent: () => initialState
     },
@@ -23,5 +26,5 @@ export const moderationSlice = createSlice({
     }
 });
 
-export const {hideEvent, hideAuthor, clearHiddenContent} = moderationSlice.actions;
+export const {hideEvent, hideAuthor, hideThumbnails, clearHiddenContent} = moderationSlice.actions;
 export const {selectHiddenContent, selectIsThumbnailHidden} = moderationSlice.selectors;
