@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {useFormik} from 'formik';
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {object, string} from 'yup';
+import {selectViewport} from '../../../reducers';
+import {formatCoordinates} from '../../../utils/geography';
+import {parseCoordinates} from '../../../utils/parseCoordinates';
+import {createManualPin} from '../pinRules';
+
+// Below this zoom, the centre of the Map tab is too vague to propose as a dump's position.
+const MIN_STREET_ZOOM = 14;
+
+const pickerSchema = object({
+    coordinates: string().test((text, {createError}) => {
+        const {errorCode} = parseCoordinates(text ?? '');
+        return !errorCode || createError({message: `report.picker.errors.${errorCode}`});
+    })
+});
+
+/** The text field holds the position: a drag writes to it, and the map follows what is typed. */
+export const usePinPicker = currentPosition => {
+    const navigation = useNavigation();
+    const viewport = useSelector(selectViewport);
+    const initialPosition =
+        currentPosition ?? (viewport?.zoom >= MIN_STREET_ZOOM ? viewport.center : null);
+
+    const {values, errors, submitCount, setValues, submitForm} = useFormik({
+        initialValues: {
+            coordinates: initialPosition ? formatCoordinates(initialPosition) : '',
+            source: 'coordinates'
+        },
+        validationSchema: pickerSchema,
+        onSubmit: async ({coordinates}) => {
+            // After a double tap, the first submit has already closed the screen.
+            if (navigation.isFocused()) {
+                navigation.popTo('Report', {
+                    pickedPosition: parseCoordinates(coordinates).position
+                });
+            }
+        }
+    });
+
+    const pin = useMemo(() => {
+        const {position} = parseCoordinates(values.coordinates);
+        return position ? createManualPin(position, values.source) : null;
+    }, [values]);
+
+    return {
+        pin,
+        coordinates: values.coordinates,
+        errorKey: submitCount > 0 ? errors.coordinates : undefined,
+        dragPin: center => setValues({coordinates: formatCoordinates(center), source: 'drag'}),
+        setCoordinates: coordinates => setValues({coordinates, source: 'coordinates'}),
+        submitForm
+    };
+};
