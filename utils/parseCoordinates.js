@@ -87,6 +87,8 @@ const parseAngle = tokens => {
 const parseAnglePair = text => {
     const angleText = replaceDecimalCommas(text.replace(AXIS_LABEL, ' '));
     rejectIf(!ONLY_SEPARATORS.test(angleText.replace(TOKEN, ' ')), 'unreadable');
+    // A hyphen between digits can be a separator or a minus sign.
+    rejectIf(/\d-\d/.test(angleText), 'ambiguous');
 
     const [first, second] = splitAngles(angleText.match(TOKEN) ?? []).map(parseAngle);
     const hemispheres = first.hemisphere + second.hemisphere;
@@ -98,6 +100,7 @@ const parseAnglePair = text => {
 
 const parsePosition = text => {
     rejectIf(text === '', 'empty');
+    rejectIf(text === '0,0', 'zero');
     const position = LINK.test(text) ? findLinkPosition(text) : parseAnglePair(text.toUpperCase());
     rejectIf(!position, 'link');
     rejectIf(Math.abs(position.lat) > 90, 'latitude');

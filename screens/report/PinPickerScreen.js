@@ -1,8 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../hooks';
-import {Button, Screen, ScreenHeader, ScrollLayout, Spacing, TextField} from '../components';
-import MapUnavailable from '../components/map/MapUnavailable';
+import {
+    Button,
+    DiscardSheet,
+    Screen,
+    ScreenHeader,
+    ScrollLayout,
+    Spacing,
+    TextField
+} from '../components';
+import {MapUnavailable} from '../components/map';
 import PinMap from './components/PinMap';
 import {usePinPicker} from './hooks/usePinPicker';
 
@@ -11,9 +19,8 @@ const EXAMPLE_COORDINATES = '48.1421, 17.1004';
 const PinPickerScreen = ({navigation, route}) => {
     const {t} = useTranslation();
     const {MapView} = useServices();
-    const {pin, coordinates, errorKey, dragPin, setCoordinates, submitForm} = usePinPicker(
-        route.params.position
-    );
+    const {pin, coordinates, errorKey, discardGuard, dragPin, setCoordinates, confirmPosition} =
+        usePinPicker(route.params.position);
     return (
         <Screen
             header={<ScreenHeader title={t('report.picker.title')} onClose={navigation.goBack} />}>
@@ -24,7 +31,7 @@ const PinPickerScreen = ({navigation, route}) => {
                     <Button
                         icon="checkmark"
                         label={t('report.picker.confirm')}
-                        onPress={submitForm}
+                        onPress={confirmPosition}
                     />
                 }>
                 {/* Above the map, where the keyboard cannot cover it. */}
@@ -41,15 +48,16 @@ const PinPickerScreen = ({navigation, route}) => {
                         selectTextOnFocus
                         returnKeyType="done"
                         onChangeText={setCoordinates}
-                        onSubmitEditing={submitForm}
+                        onSubmitEditing={confirmPosition}
                     />
                 </View>
                 {MapView ? (
                     <PinMap pin={pin} onDrag={dragPin} style={styles.map} />
                 ) : (
-                    <MapUnavailable message={t('report.location.noMap')} style={styles.map} />
+                    <MapUnavailable style={styles.map} />
                 )}
             </ScrollLayout>
+            <DiscardSheet guard={discardGuard} />
         </Screen>
     );
 };

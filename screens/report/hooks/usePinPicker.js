@@ -3,6 +3,8 @@ import {useFormik} from 'formik';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
+import {useDiscardGuard} from '../../../hooks';
+import {useExclusiveCallback} from '../../../hooks/useExclusiveCallback';
 import {selectViewport} from '../../../reducers';
 import {formatCoordinates} from '../../../utils/geography';
 import {parseCoordinates} from '../../../utils/parseCoordinates';
@@ -25,21 +27,19 @@ export const usePinPicker = currentPosition => {
     const initialPosition =
         currentPosition ?? (viewport?.zoom >= MIN_STREET_ZOOM ? viewport.center : null);
 
-    const {values, errors, submitCount, setValues, submitForm} = useFormik({
+    const {values, errors, dirty, submitCount, setValues, submitForm} = useFormik({
         initialValues: {
             coordinates: initialPosition ? formatCoordinates(initialPosition) : '',
             source: 'coordinates'
         },
         validationSchema: pickerSchema,
-        onSubmit: async ({coordinates}) => {
-            // After a double tap, the first submit has already closed the screen.
-            if (navigation.isFocused()) {
-                navigation.popTo('Report', {
-                    pickedPosition: parseCoordinates(coordinates).position
-                });
-            }
+        onSubmit: ({coordinates}) => {
+            discardGuard.disableGuard();
+            navigation.popTo('Report', {pickedPosition: parseCoordinates(coordinates).position});
         }
     });
+    const discardGuard = useDiscardGuard(dirty);
+    const confirmPosition = useExclusiveCallback(submitForm);
 
     const pin = useMemo(() => {
         const {position} = parseCoordinates(values.coordinates);
@@ -48,10 +48,11 @@ export const usePinPicker = currentPosition => {
 
     return {
         pin,
+        discardGuard,
         coordinates: values.coordinates,
         errorKey: submitCount > 0 ? errors.coordinates : undefined,
         dragPin: center => setValues({coordinates: formatCoordinates(center), source: 'drag'}),
         setCoordinates: coordinates => setValues({coordinates, source: 'coordinates'}),
-        submitForm
+        confirmPosition
     };
 };
