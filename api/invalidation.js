@@ -1,33 +1,49 @@
-import {findTile} from '../utils/tiles';
+/** @typedef {{dumpId: string, position?: import('../services/types').Position}} DumpChange */
+
+import {isWithinTile} from '../utils/tiles';
 import {QueryScope} from './queryKeys';
 
-const containsPosition = (tile, position) => {
-    const {x, y} = findTile(position, tile.z);
-    return x === tile.x && y === tile.y;
-};
+const isListQuery = ({queryKey: [scope]}) =>
+    scope === QueryScope.SEARCH || scope === QueryScope.ACCOUNT;
+
+const isTileOrDumpQuery = ({queryKey: [scope]}) =>
+    scope === QueryScope.TILE || scope === QueryScope.DUMP;
+
+const isAffectedByChange = ({queryKey: [scope, subject]}, {dumpId, position}) =>
+    (scope === QueryScope.DUMP && subject === dumpId) ||
+    (scope === QueryScope.TILE && (!position || isWithinTile(position, subject)));
 
 /**
  * Marks everything that shows a dump as stale. Without a position, that includes every tile.
  *
  * @param {import('@tanstack/react-query').QueryClient} queryClient
- * @param {{dumpId: string, position?: import('../services/types').Position}} change
+ * @param {DumpChange} change
  */
-export const invalidateDump = (queryClient, {dumpId, position}) =>
-    invalidateMatchingQueries(
-        queryClient,
-        ([scope, subject]) =>
-            scope === QueryScope.SEARCH ||
-            scope === QueryScope.ACCOUNT ||
-            (scope === QueryScope.DUMP && subject === dumpId) ||
-            (scope === QueryScope.TILE && (!position || containsPosition(subject, position)))
-    );
-
-const invalidateMatchingQueries = async (queryClient, matchesKey) => {
-    const filters = {predicate: query => matchesKey(query.queryKey)};
+export const invalidateDump = async (queryClient, change) => {
+    const filters = {predicate: query => isListQuery(query) || isAffectedByChange(query, change)};
     // invalidateQueries reuses a first fetch that is in flight, whose result predates the change.
     await queryClient.cancelQueries(filters);
     await queryClient.invalidateQueries(filters);
 };
+
+// Other users' changes can arrive faster than a slow request completes. Cancelling it each time
+// would starve the query, so the request completes first and is then repeated.
+const invalidateAfterRequests = async (queryClient, predicate) => {
+    const queries = queryClient.getQueryCache().findAll({predicate, fetchStatus: 'fetching'});
+    await Promise.allSettled(queries.map(query => query.promise));
+    await queryClient.invalidateQueries({predicate}, {cancelRefetch: false});
+};
+
+/** @param {DumpChange[]} changes */
+export const invalidateChangedTilesAndDumps = (queryClient, changes) =>
+    invalidateAfterRequests(queryClient, query =>
+        changes.some(change => isAffectedByChange(query, change))
+    );
+
+export const invalidateAllTilesAndDumps = queryClient =>
+    invalidateAfterRequests(queryClient, isTileOrDumpQuery);
+
+export const invalidateLists = queryClient => invalidateAfterRequests(queryClient, isListQuery);
 
 /** Erases data that depends on the caller. That includes dumps, whose events carry canDelete. */
 export const resetCallerQueries = queryClient =>

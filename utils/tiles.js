@@ -4,18 +4,12 @@
  * @typedef {{z: number, x: number, y: number}} TileAddress
  */
 
-import {convertToRadians} from './geography';
+import {projectLatitude, projectLongitude, unprojectLatitude, unprojectLongitude} from './mercator';
 import {unwrapEast} from './viewports';
 
 const MAX_TILE_ZOOM = 14;
 // With 8 x 8 cells a tile, a cell is then about as wide as a cluster on a phone's screen.
 const TILES_PER_LONG_SIDE = 1.5;
-
-// Projected coordinates run from 0 to 1, eastwards and southwards.
-const projectLongitude = lng => (lng + 180) / 360;
-const projectLatitude = lat => (1 - Math.asinh(Math.tan(convertToRadians(lat))) / Math.PI) / 2;
-const unprojectLongitude = x => x * 360 - 180;
-const unprojectLatitude = y => (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI;
 
 const clampIndex = (index, maxIndex) => Math.max(0, Math.min(maxIndex, index));
 
