@@ -1,5 +1,66 @@
-import {Screen} from '../components';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {useBadgesQuery} from '../../api/badges';
+import {selectUser} from '../../reducers';
+import {CachedDataNotice, ErrorState, Screen, ScreenHeader, ScrollLayout} from '../components';
+import SignInCard from '../components/SignInCard';
+import BadgeGrid from './components/BadgeGrid';
+import BadgeSheet from './components/BadgeSheet';
+import BadgesSkeleton from './components/BadgesSkeleton';
+import BadgeTile from './components/BadgeTile';
+import NextGoalCard from './components/NextGoalCard';
 
-const BadgesScreen = () => <Screen />;
+const BadgesContent = () => {
+    const {t} = useTranslation();
+    const user = useSelector(selectUser);
+    const query = useBadgesQuery();
+    const [selectedCode, setSelectedCode] = useState(null);
+    const badges = query.data;
+
+    if (!badges) {
+        return query.isError ? (
+            <ErrorState title={t('badges.loadFailed')} query={query} />
+        ) : (
+            <BadgesSkeleton />
+        );
+    }
+    return (
+        <ScrollLayout>
+            {query.isError && <CachedDataNotice onRetry={query.refetch} />}
+            {user ? (
+                <NextGoalCard badges={badges} />
+            ) : (
+                <SignInCard
+                    icon="ribbon-outline"
+                    title={t('badges.signedOut.title')}
+                    message={t('badges.signedOut.message')}
+                />
+            )}
+            <BadgeGrid
+                tiles={badges.map(badge => (
+                    <BadgeTile
+                        key={badge.code}
+                        badge={badge}
+                        onPress={() => setSelectedCode(badge.code)}
+                    />
+                ))}
+            />
+            <BadgeSheet
+                badge={badges.find(badge => badge.code === selectedCode)}
+                onClose={() => setSelectedCode(null)}
+            />
+        </ScrollLayout>
+    );
+};
+
+const BadgesScreen = () => {
+    const {t} = useTranslation();
+    return (
+        <Screen header={<ScreenHeader title={t('badges.title')} />}>
+            <BadgesContent />
+        </Screen>
+    );
+};
 
 export default BadgesScreen;

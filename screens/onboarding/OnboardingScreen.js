@@ -1,5 +1,22 @@
-import {Screen} from '../components';
+import {useState} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {MintBackground, Screen, Spacing} from '../components';
+import IntroductionStep from './components/IntroductionStep';
+import LocationStep from './components/LocationStep';
 
-const OnboardingScreen = () => <Screen />;
+const OnboardingScreen = () => {
+    const insets = useSafeAreaInsets();
+    const [hasSeenIntroduction, setHasSeenIntroduction] = useState(false);
+    return (
+        <Screen style={{paddingTop: insets.top, paddingBottom: insets.bottom + Spacing.md}}>
+            <MintBackground />
+            {hasSeenIntroduction ? (
+                <LocationStep />
+            ) : (
+                <IntroductionStep onFinish={() => setHasSeenIntroduction(true)} />
+            )}
+        </Screen>
+    );
+};
 
 export default OnboardingScreen;

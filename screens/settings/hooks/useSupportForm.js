@@ -1,0 +1,26 @@
+import {useSelector} from 'react-redux';
+import {object, string} from 'yup';
+import {useApiClient} from '../../../api/client';
+import {sendSupportMessage} from '../../../api/support';
+import {useRequestForm} from '../../../hooks/useRequestForm';
+import {selectUser} from '../../../reducers';
+import {buildLengthTest, optionalEmailField} from '../../../utils/accountFields';
+
+const supportSchema = object({
+    message: string()
+        .trim()
+        .required('settings.support.messageRequired')
+        .test(buildLengthTest({max: 5000, message: 'settings.support.messageTooLong'})),
+    email: optionalEmailField
+});
+
+export const useSupportForm = () => {
+    const client = useApiClient();
+    const user = useSelector(selectUser);
+    return useRequestForm({
+        schema: supportSchema,
+        initialValues: {message: '', email: user?.email ?? ''},
+        fieldByErrorCode: {invalid_request: 'email'},
+        sendRequest: values => sendSupportMessage(client, values)
+    });
+};
