@@ -15,7 +15,9 @@ export const listFeatures = (page, layerId) =>
     getMap(page).evaluate((container, id) => {
         const {map} = container;
         const {left, top} = container.getBoundingClientRect();
-        const features = map.getLayer(id) ? map.queryRenderedFeatures({layers: [id]}) : [];
+        // Until the map is idle, symbols keep the hit boxes of the previous camera.
+        const isDrawn = container.dataset.mapIdle === 'true' && map.getLayer(id);
+        const features = isDrawn ? map.queryRenderedFeatures({layers: [id]}) : [];
         return features.map(({geometry, properties}) => {
             const {x, y} = map.project(geometry.coordinates);
             return {...properties, x: left + x, y: top + y};
