@@ -6,15 +6,12 @@ import {useRef} from 'react';
  */
 export const useExclusiveCallback = callback => {
     const isPendingRef = useRef(false);
-    return async () => {
-        if (isPendingRef.current) {
-            return;
-        }
-        isPendingRef.current = true;
-        try {
-            await callback();
-        } finally {
-            isPendingRef.current = false;
+    return () => {
+        if (!isPendingRef.current) {
+            isPendingRef.current = true;
+            callback().finally(() => {
+                isPendingRef.current = false;
+            });
         }
     };
 };

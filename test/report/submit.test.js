@@ -142,8 +142,12 @@ describe('validation', () => {
     it('scrolls to the topmost invalid field', async () => {
         await launchReportForm();
         await takePhoto();
-        fireEvent(screen.getByText('How big is it?'), 'layout', {nativeEvent: {layout: {y: 416}}});
-        fireEvent(screen.getByText('What is in it?'), 'layout', {nativeEvent: {layout: {y: 640}}});
+        fireEvent(screen.getByText('How big is it?'), 'layout', {
+            nativeEvent: {layout: {y: 416, height: 200}}
+        });
+        fireEvent(screen.getByText('What is in it?'), 'layout', {
+            nativeEvent: {layout: {y: 640, height: 300}}
+        });
 
         await pressControl('Submit');
 

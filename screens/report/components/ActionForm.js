@@ -32,7 +32,7 @@ const ActionForm = ({form, summary, children}) => {
                     }}
                 />
             ) : (
-                <ScrollLayout ref={form.scrollRef} footer={<SubmitBar form={form} />}>
+                <ScrollLayout {...form.scrollProps} footer={<SubmitBar form={form} />}>
                     {summary}
                     <PhotoField
                         {...form.getFieldProps('photos')}

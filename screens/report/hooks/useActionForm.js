@@ -30,7 +30,7 @@ export const useActionForm = ({kind, dump, onSaved}) => {
     const {queue} = useRuntime();
     const isOnline = useIsOnline();
     const user = useSelector(selectUser);
-    const {scrollRef, saveFieldOffset, scrollToFirstError} = useErrorScrolling();
+    const {scrollProps, saveFieldLayout, scrollToFirstError} = useErrorScrolling();
     const [saveState, setSaveState] = useState('idle');
     const formik = useFormik({
         initialValues: INITIAL_VALUES,
@@ -70,13 +70,13 @@ export const useActionForm = ({kind, dump, onSaved}) => {
         value: formik.values[name],
         error: formik.submitCount > 0 && formik.errors[name] ? t(formik.errors[name]) : undefined,
         onChange: value => formik.setFieldValue(name, value),
-        onLayout: event => saveFieldOffset(name, event)
+        onLayout: event => saveFieldLayout(name, event)
     });
 
     return {
         kind,
         photoList,
-        scrollRef,
+        scrollProps,
         discardGuard,
         needsSignIn,
         isBusy: isCompressing || saveState === 'saving',

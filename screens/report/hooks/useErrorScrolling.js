@@ -1,24 +1,39 @@
 import {useRef} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
-import {Spacing} from '../../components';
+import {ControlSize, Spacing} from '../../components';
 
-/** The fields must be direct children of the ScrollLayout that receives scrollRef. */
+// A field's layout predates the error message that is about to appear beneath it.
+const ERROR_MESSAGE_HEIGHT = ControlSize.touchTarget;
+
+/** The fields must be direct children of the ScrollLayout that receives scrollProps. */
 export const useErrorScrolling = () => {
     const isMotionReduced = useReducedMotion();
     const scrollRef = useRef(null);
-    const offsetsRef = useRef({});
+    const viewportHeightRef = useRef(Infinity);
+    const fieldLayoutsRef = useRef({});
+
+    const scrollToFirstError = errors => {
+        const [layout] = Object.keys(errors)
+            .flatMap(fieldName => fieldLayoutsRef.current[fieldName] ?? [])
+            .sort((first, second) => first.y - second.y);
+        if (layout) {
+            // Of a field that is taller than the viewport, show the end with the message.
+            const messageEndY = layout.y + layout.height + ERROR_MESSAGE_HEIGHT;
+            const y = Math.max(layout.y - Spacing.lg, messageEndY - viewportHeightRef.current);
+            scrollRef.current?.scrollTo({y, animated: !isMotionReduced});
+        }
+    };
 
     return {
-        scrollRef,
-        saveFieldOffset: (fieldName, layoutEvent) => {
-            offsetsRef.current[fieldName] = layoutEvent.nativeEvent.layout.y;
-        },
-        scrollToFirstError: errors => {
-            const offsets = Object.keys(errors).map(name => offsetsRef.current[name] ?? 0);
-            if (offsets.length > 0) {
-                const y = Math.min(...offsets) - Spacing.lg;
-                scrollRef.current?.scrollTo({y, animated: !isMotionReduced});
+        scrollProps: {
+            ref: scrollRef,
+            onLayout: event => {
+                viewportHeightRef.current = event.nativeEvent.layout.height;
             }
-        }
+        },
+        saveFieldLayout: (fieldName, event) => {
+            fieldLayoutsRef.current[fieldName] = event.nativeEvent.layout;
+        },
+        scrollToFirstError
     };
 };

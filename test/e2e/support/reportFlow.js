@@ -14,6 +14,18 @@ const enterNoteAndAnonymity = async ({app, t}, {note, anonymous}) => {
     }
 };
 
+export const openReportForm = async ({app, t}) => {
+    await app.pressControl(t('map.report'));
+    await app.page.getByRole('heading', {name: t('report.title.create')}).waitFor();
+};
+
+/** files are the paths or buffers that Playwright's setFiles accepts. */
+export const pickGalleryFiles = async ({app, t}, files) => {
+    const fileChooser = app.page.waitForEvent('filechooser');
+    await app.pressControl(t('report.photos.gallery'));
+    await (await fileChooser).setFiles(files);
+};
+
 /** Adds the open form's photo with the 1-based photoNumber, through the camera. */
 export const takePhoto = async ({app, t}, photoNumber = 1) => {
     await app.pressControl(t('report.photos.camera'));
