@@ -8,6 +8,7 @@ import psycopg
 from psycopg import sql
 from psycopg.errors import InsufficientPrivilege
 from sqlalchemy import make_url
+from sqlalchemy.exc import ProgrammingError
 
 from greenpin.database import migrate_database
 
@@ -66,7 +67,15 @@ def enable_postgis(database_url: str) -> None:
 def prepare_database(database_url: str, revision: str = "head") -> None:
     create_database_if_missing(database_url)
     enable_postgis(database_url)
-    migrate_database(database_url, revision)
+    try:
+        migrate_database(database_url, revision)
+    except ProgrammingError as error:
+        if not isinstance(error.orig, InsufficientPrivilege):
+            raise
+        raise DatabaseSetupError(
+            f'Cannot migrate database "{get_database_name(database_url)}": name its owner or a '
+            f"superuser in DATABASE_URL ({error.orig.diag.message_primary})"
+        ) from error
 
 
 def drop_database(database_url: str) -> None:

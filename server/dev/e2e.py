@@ -13,6 +13,7 @@ import httpx
 
 from dev.database import DatabaseSetupError, create_temporary_database
 from dev.settings import DevelopmentSettings
+from greenpin.config import SettingsError, load_settings
 
 
 def wait_until_healthy(process: subprocess.Popen[bytes], port: int) -> None:
@@ -49,6 +50,6 @@ def serve_until_signal(settings: DevelopmentSettings) -> None:
 
 if __name__ == "__main__":
     try:
-        serve_until_signal(DevelopmentSettings())
-    except DatabaseSetupError as error:
+        serve_until_signal(load_settings(DevelopmentSettings))
+    except (SettingsError, DatabaseSetupError) as error:
         sys.exit(str(error))

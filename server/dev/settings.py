@@ -13,7 +13,8 @@ class DevelopmentSettings(Settings):
 
     model_config = SettingsConfigDict(validate_default=False)
 
-    api_port: int = 8000
+    api_port: int = Field(default=8000, ge=1, le=65535)
+    seed_demo_data: bool = True
     database_url: str = "postgresql:///greenpin"
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
     public_url: str = Field(default="")

@@ -12,7 +12,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from greenpin.accounts.deletion import delete_user
-from greenpin.config import Settings
+from greenpin.config import Settings, SettingsError, load_settings
 from greenpin.database import is_database_migrated, migrate_database, open_standalone_session
 from greenpin.errors import ApiError
 from greenpin.events.service import remove_event
@@ -20,19 +20,19 @@ from greenpin.jobs.worker import run_worker
 from greenpin.moderation.accounts import ban_user, find_user
 from greenpin.moderation.flags import describe_flags, dismiss_flags, load_open_flags
 from greenpin.production.app import run_server
-from greenpin.production.settings import ProductionSettings, SettingsError, load_production_settings
+from greenpin.production.settings import ProductionSettings
 
 ACCOUNT_HELP = "ACCOUNT is an e-mail address, an account id, or the id of any event of the account."
 
 
 @click.group()
 @click.version_option(package_name="greenpin")
-def commands() -> None:
+def dispatch_command() -> None:
     """Runs and moderates a Greenpin server. Settings are environment variables."""
 
 
 def load_checked_settings() -> ProductionSettings:
-    settings = load_production_settings()
+    settings = load_settings(ProductionSettings)
     if not os.access(settings.photo_directory, os.W_OK):
         raise SettingsError(f"PHOTO_DIRECTORY: {settings.photo_directory} is not writable")
     if not is_database_migrated(settings.database_url):
@@ -54,14 +54,14 @@ def pass_session(command: Callable[..., Awaitable[str]]) -> Callable[..., None]:
     return run_command
 
 
-@commands.command("migrate")
+@dispatch_command.command("migrate")
 def run_migrate() -> None:
     """Create or upgrade the database schema."""
-    migrate_database(load_production_settings().database_url)
+    migrate_database(load_settings(ProductionSettings).database_url)
     click.echo("The schema is current")
 
 
-@commands.command("serve", context_settings={"show_default": True})
+@dispatch_command.command("serve", context_settings={"show_default": True})
 @click.option("--host", default="127.0.0.1", help="The address to listen on.")
 @click.option("--port", default=8000, type=click.IntRange(1, 65535), envvar="API_PORT")
 @click.option("--workers", default=1, type=click.IntRange(min=1), help="The number of processes.")
@@ -72,7 +72,7 @@ def run_serve(host: str, port: int, workers: int) -> None:
     run_server(settings=settings, host=host, port=port, worker_count=workers)
 
 
-@commands.command("worker")
+@dispatch_command.command("worker")
 def run_jobs() -> None:
     """Run the scheduled jobs."""
     settings = load_checked_settings()
@@ -81,7 +81,7 @@ def run_jobs() -> None:
     run_worker(settings)
 
 
-@commands.command("list-flags")
+@dispatch_command.command("list-flags")
 @pass_session
 async def run_list_flags(session: AsyncSession, settings: Settings) -> str:
     """List the events that have open flags."""
@@ -92,7 +92,7 @@ async def run_list_flags(session: AsyncSession, settings: Settings) -> str:
     return "\n\n".join(descriptions) or "No open flags"
 
 
-@commands.command("dismiss-flags")
+@dispatch_command.command("dismiss-flags")
 @click.argument("event_id", type=click.UUID)
 @pass_session
 async def run_dismiss_flags(session: AsyncSession, settings: Settings, event_id: UUID) -> str:
@@ -103,7 +103,7 @@ async def run_dismiss_flags(session: AsyncSession, settings: Settings, event_id:
     return f"Flags dismissed: {flag_count}"
 
 
-@commands.command("remove-event")
+@dispatch_command.command("remove-event")
 @click.argument("event_id", type=click.UUID)
 @pass_session
 async def run_remove_event(session: AsyncSession, settings: Settings, event_id: UUID) -> str:
@@ -112,7 +112,7 @@ async def run_remove_event(session: AsyncSession, settings: Settings, event_id: 
     return f"Removed event {event_id}"
 
 
-@commands.command("ban-account", epilog=ACCOUNT_HELP)
+@dispatch_command.command("ban-account", epilog=ACCOUNT_HELP)
 @click.argument("account")
 @pass_session
 async def run_ban_account(session: AsyncSession, settings: Settings, account: str) -> str:
@@ -122,7 +122,7 @@ async def run_ban_account(session: AsyncSession, settings: Settings, account: st
     return f"Banned account {user.id}"
 
 
-@commands.command("unban-account", epilog=ACCOUNT_HELP)
+@dispatch_command.command("unban-account", epilog=ACCOUNT_HELP)
 @click.argument("account")
 @pass_session
 async def run_unban_account(session: AsyncSession, settings: Settings, account: str) -> str:
@@ -132,7 +132,7 @@ async def run_unban_account(session: AsyncSession, settings: Settings, account: 
     return f"Unbanned account {user.id}"
 
 
-@commands.command("delete-account", epilog=ACCOUNT_HELP)
+@dispatch_command.command("delete-account", epilog=ACCOUNT_HELP)
 @click.argument("account")
 @pass_session
 async def run_delete_account(session: AsyncSession, settings: Settings, account: str) -> str:
@@ -145,7 +145,7 @@ async def run_delete_account(session: AsyncSession, settings: Settings, account:
 def main(arguments: list[str] | None = None) -> None:
     """Reports each expected failure as one line, without a stack trace."""
     try:
-        commands(arguments, prog_name="greenpin")
+        dispatch_command(arguments, prog_name="greenpin")
     except SettingsError as error:
         sys.exit(f"Error: {error}")
     except ApiError as error:

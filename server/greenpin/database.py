@@ -15,6 +15,10 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+# A machine that fails in a transaction would otherwise keep its locks until TCP notices, in hours.
+# One of them is the map cell of zoom 0, which blocks a continent's reports.
+IDLE_TRANSACTION_TIMEOUT_MS = 30_000
+
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
@@ -24,6 +28,10 @@ def build_driver_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
+    options = (
+        "-c timezone=UTC -c jit=off "
+        f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_MS}"
+    )
     return create_async_engine(
         build_driver_url(database_url),
         pool_size=10,
@@ -32,7 +40,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_pre_ping=True,
         # Bound parameters hold coordinates and e-mail addresses, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": 5, "options": options},
     )
 
 

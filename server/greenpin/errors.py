@@ -54,9 +54,15 @@ class LimitReachedError(ApiError):
 def describe_validation_error(error: RequestValidationError) -> str:
     """Names each invalid field. Input values are omitted because they can be passwords."""
     return "; ".join(
-        f"{'.'.join(map(str, detail['loc'][1:] or detail['loc']))}: {detail['msg']}"
+        f"{get_field_path(detail)}: {detail['msg']}"
         for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]
     )
+
+
+def get_field_path(detail: Mapping[str, Any]) -> str:
+    source, *path = map(str, detail["loc"])
+    # The path of a JSON syntax error is a character offset.
+    return ".".join(path) if path and detail["type"] != "json_invalid" else source
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -72,6 +78,11 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a failed write of an upload's temporary file as a 400, which the app
+        # would not retry.
+        if isinstance(error.__cause__, OSError) and error.status_code == HTTPStatus.BAD_REQUEST:
+            logger.error("Cannot write to TMPDIR: %s", error.__cause__.strerror)
+            return ApiError(503, "unavailable", "the upload cannot be buffered").build_response()
         code = HTTPStatus(error.status_code).name.lower()
         return ApiError(error.status_code, code, error.detail, error.headers).build_response()
 

@@ -71,21 +71,22 @@ def create_app(
 
 
 def include_routers(app: FastAPI, *, limiter: IpRateLimiter) -> None:
+    limit_requests = limiter.build_dependencies
     app.include_router(tiles_router)
-    app.include_router(photos_router, dependencies=limiter.build_dependencies("photos", "POST"))
+    app.include_router(photos_router, dependencies=limit_requests("photos", "POST"))
     # /dumps/summary must be matched before /dumps/{dump_id}.
-    app.include_router(search_router)
+    app.include_router(search_router, dependencies=limit_requests("search", "GET", "HEAD"))
     app.include_router(dumps_router)
-    app.include_router(actions_router, dependencies=limiter.build_dependencies("actions", "POST"))
+    app.include_router(actions_router, dependencies=limit_requests("actions", "POST"))
     app.include_router(events_router)
-    app.include_router(moderation_router, dependencies=limiter.build_dependencies("flags", "POST"))
-    app.include_router(auth_router, dependencies=limiter.build_dependencies("sign_in", "POST"))
+    app.include_router(moderation_router, dependencies=limit_requests("flags", "POST"))
+    app.include_router(auth_router, dependencies=limit_requests("sign_in", "POST"))
     app.include_router(accounts_router)
     app.include_router(activity_router)
     app.include_router(badges_router)
-    app.include_router(exports_router, dependencies=limiter.build_dependencies("exports", "GET"))
-    app.include_router(support_router, dependencies=limiter.build_dependencies("support", "POST"))
+    app.include_router(exports_router, dependencies=limit_requests("exports", "GET", "HEAD"))
+    app.include_router(support_router, dependencies=limit_requests("support", "POST"))
     app.include_router(pages_router)
-    app.include_router(open311_router)
+    app.include_router(open311_router, dependencies=limit_requests("open311", "GET", "HEAD"))
     app.include_router(live_router)
     app.include_router(health_router)

@@ -10,6 +10,8 @@ from greenpin.tiles.cells import COORDINATE_DECIMALS
 
 MAX_PHOTO_COUNT = 3
 MAX_AGE_SECONDS = 30 * 24 * 60 * 60
+# The Earth's circumference.
+MAX_ACCURACY_M = 40_000_000
 
 
 class PhotoReference(ApiModel):
@@ -41,7 +43,9 @@ class CreateAction(BaseAction):
     lng: Longitude = Field(strict=True)
     size: DumpSize
     types: list[WasteType] = Field(min_length=1, max_length=100)
-    accuracy_m: float | None = Field(default=None, ge=0, description="Null for a manual pin")
+    accuracy_m: float | None = Field(
+        default=None, ge=0, le=MAX_ACCURACY_M, description="Null for a manual pin"
+    )
     place_name: PlaceName = None
     dismissed_dump_ids: list[UUID] = Field(
         default_factory=list, max_length=100, description="Dumps not to merge the report into"

@@ -1,14 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from greenpin.enums import DumpStatus, EventKind
-from greenpin.photos.urls import build_thumbnail_url
-from greenpin.schemas import ApiModel, Page
+from greenpin.photos.schemas import ThumbnailModel
+from greenpin.schemas import Page
 
 
-class ActivityItem(ApiModel):
+class ActivityItem(ThumbnailModel):
     id: UUID = Field(description="The event's id")
     local_id: UUID = Field(description="The localId of the action that created the event")
     kind: EventKind
@@ -20,13 +20,6 @@ class ActivityItem(ApiModel):
     place_name: str | None
     lat: float
     lng: float
-    cover_storage_key: str | None = Field(exclude=True)
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def thumbnail_url(self) -> str | None:
-        """The event's first photo, or else the dump's cover."""
-        return build_thumbnail_url(self.cover_storage_key) if self.cover_storage_key else None
 
 
 class ActivityPage(Page[ActivityItem]):

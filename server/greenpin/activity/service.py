@@ -5,10 +5,9 @@ from uuid import UUID
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from greenpin.activity.schemas import ActivityItem, ActivityPage
-from greenpin.cursors import decode_time_cursor, encode_cursor
+from greenpin.activity.schemas import ActivityPage
+from greenpin.cursors import PAGE_QUERY_LIMIT, build_page_fields, decode_time_cursor
 from greenpin.models import ActionReceipt, Credit, Dump, DumpEvent
-from greenpin.schemas import PAGE_SIZE
 
 ACTIVITY_COLUMNS = (
     DumpEvent.id,
@@ -37,12 +36,9 @@ async def load_activity_page(
         .join(ActionReceipt, ActionReceipt.event_id == Credit.event_id)
         .where(Credit.user_id == user_id)
         .order_by(Credit.created_at.desc(), Credit.event_id.desc())
-        .limit(PAGE_SIZE + 1)
+        .limit(PAGE_QUERY_LIMIT)
     )
     if cursor:
         query = query.where(tuple_(Credit.created_at, Credit.event_id) < decode_time_cursor(cursor))
     rows = (await session.execute(query)).mappings().all()
-    items = [ActivityItem.model_validate(row) for row in rows[:PAGE_SIZE]]
-    has_next_page = len(rows) > PAGE_SIZE
-    next_cursor = encode_cursor(items[-1].created_at, items[-1].id) if has_next_page else None
-    return ActivityPage(items=items, next_cursor=next_cursor)
+    return ActivityPage.model_validate(build_page_fields(rows, sort_column="created_at"))

@@ -1,15 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from greenpin.enums import DumpSize, DumpStatus, EventKind, WasteType
-from greenpin.photos.schemas import EventPhoto
-from greenpin.photos.urls import build_thumbnail_url
+from greenpin.photos.schemas import EventPhoto, ThumbnailModel
 from greenpin.schemas import ApiModel, Page
 
 
-class PublicDump(ApiModel):
+class PublicDump(ThumbnailModel):
     """The columns of a dump that anyone may read."""
 
     id: UUID
@@ -27,13 +26,6 @@ class PublicDump(ApiModel):
     updated_at: datetime = Field(description="When the server received the latest change")
     last_event_at: datetime = Field(description="createdAt of the latest event")
     cleaned_at: datetime | None
-    cover_storage_key: str | None = Field(exclude=True)
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def thumbnail_url(self) -> str | None:
-        """The first photo of the latest event that has photos."""
-        return build_thumbnail_url(self.cover_storage_key) if self.cover_storage_key else None
 
 
 class DumpListItem(PublicDump):

@@ -26,11 +26,17 @@ async def list_deletable_event_ids(
 
 
 async def erase_expired_caller_hashes(session: AsyncSession) -> None:
-    await session.execute(
-        update(ActionReceipt)
+    """Skips locked rows: an account's deletion updates its receipts in another order."""
+    expired_ids = (
+        select(ActionReceipt.local_id)
         .where(
             ActionReceipt.caller_hash.is_not(None),
             ActionReceipt.received_at <= func.now() - DELETION_WINDOW,
         )
+        .with_for_update(skip_locked=True)
+    )
+    await session.execute(
+        update(ActionReceipt)
+        .where(ActionReceipt.local_id.in_(expired_ids))
         .values(caller_hash=None)
     )

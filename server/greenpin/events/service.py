@@ -1,5 +1,6 @@
 """Deletes an event, for its author or for an operator."""
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
@@ -14,7 +15,7 @@ from greenpin.errors import ApiError
 from greenpin.events.ownership import list_deletable_event_ids
 from greenpin.locks import LockSpace, acquire_lock, derive_lock_key
 from greenpin.models import Credit, Dump, DumpEvent
-from greenpin.photos.service import expire_event_photos, purge_expired_photos
+from greenpin.photos.service import delete_photos, expire_event_photos
 
 
 class EventNotFoundError(ApiError):
@@ -33,12 +34,17 @@ async def check_deletion_allowed(session: AsyncSession, *, event_id: UUID, calle
 
 async def remove_event(session: AsyncSession, *, event_id: UUID, settings: Settings) -> None:
     """Deletes the event's rows, commits, and then deletes its photo files."""
-    await delete_event_rows(session, event_id=event_id, settings=settings)
+    storage_keys = await delete_event_rows(session, event_id=event_id, settings=settings)
     await session.commit()
-    await purge_expired_photos(session, photo_directory=settings.photo_directory)
+    await delete_photos(
+        session, storage_keys=storage_keys, photo_directory=settings.photo_directory
+    )
 
 
-async def delete_event_rows(session: AsyncSession, *, event_id: UUID, settings: Settings) -> None:
+async def delete_event_rows(
+    session: AsyncSession, *, event_id: UUID, settings: Settings
+) -> Sequence[str]:
+    """Returns the storage keys of the event's photos."""
     author_id = await session.scalar(select(Credit.user_id).where(Credit.event_id == event_id))
     if author_id:
         author_hash = hash_identifier("user", author_id, settings)
@@ -50,7 +56,7 @@ async def delete_event_rows(session: AsyncSession, *, event_id: UUID, settings: 
         raise EventNotFoundError(event_id)
 
     deleted_at = datetime.now(UTC)
-    await expire_event_photos(session, event_id=event_id)
+    storage_keys = await expire_event_photos(session, event_id=event_id)
     await session.execute(delete(DumpEvent).where(DumpEvent.id == event_id))
     if author_id:
         await recompute_badges(session, user_id=author_id, changed_at=deleted_at)
@@ -64,3 +70,4 @@ async def delete_event_rows(session: AsyncSession, *, event_id: UUID, settings: 
         await session.delete(dump)
     new_status = dump.status if remaining_events else None
     await publish_change(session, dump=dump, old_status=old_status, new_status=new_status)
+    return storage_keys

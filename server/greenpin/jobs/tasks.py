@@ -10,6 +10,7 @@ from greenpin.config import Settings
 from greenpin.events.ownership import erase_expired_caller_hashes
 from greenpin.mail.outbox import purge_expired_mail, send_due_mail
 from greenpin.mail.smtp import send_smtp_mail
+from greenpin.moderation.flags import erase_expired_reporter_hashes
 from greenpin.photos.service import purge_expired_photos
 from greenpin.production.settings import ProductionSettings
 
@@ -24,6 +25,7 @@ async def purge_expired_data(session: AsyncSession, *, settings: Settings) -> No
         purge_expired_reset_codes,
         purge_expired_login_counters,
         erase_expired_caller_hashes,
+        erase_expired_reporter_hashes,
         partial(purge_expired_photos, photo_directory=settings.photo_directory),
     ):
         await purge(session)

@@ -1,6 +1,7 @@
 """Runs the scheduled jobs on Celery, with Redis as the broker."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable
 from logging.config import dictConfig
 
@@ -10,6 +11,8 @@ from greenpin.database import open_standalone_session
 from greenpin.jobs.tasks import purge_expired_data, retry_unsent_mail
 from greenpin.production.logs import LOG_CONFIG
 from greenpin.production.settings import ProductionSettings
+
+logger = logging.getLogger(__name__)
 
 Job = Callable[..., Awaitable[None]]
 
@@ -36,7 +39,11 @@ def schedule_job(
 
     @app.task(name=job.__name__, shared=False)
     def run_task() -> None:
-        asyncio.run(run_job())
+        try:
+            asyncio.run(run_job())
+        except Exception:
+            # Celery's own log line quotes the exception's message, which can hold an address.
+            logger.exception("Job %s failed", job.__name__)
 
     # expires discards the runs that queue up while the workers are busy.
     app.add_periodic_task(interval_seconds, run_task.s(), expires=interval_seconds)

@@ -4,6 +4,7 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from greenpin.errors import ApiError
+from greenpin.photos.decoding import PhotoTooLargeError
 from greenpin.photos.router import MAX_UPLOAD_BYTES
 
 MAX_JSON_BYTES = 64 * 1024
@@ -13,7 +14,7 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 def check_body_size(*, path: str, byte_count: int) -> None:
     if path == "/photos":
         if byte_count > MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES:
-            raise ApiError(413, "photo_too_large", f"file must be at most {MAX_UPLOAD_BYTES} bytes")
+            raise PhotoTooLargeError(f"file must be at most {MAX_UPLOAD_BYTES} bytes")
     elif byte_count > MAX_JSON_BYTES:
         raise ApiError(413, "body_too_large", f"body must be at most {MAX_JSON_BYTES} bytes")
 

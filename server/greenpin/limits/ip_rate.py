@@ -20,6 +20,8 @@ REQUEST_LIMITS = {
     "sign_in": 150,
     "photos": 600,
     "actions": 600,
+    "search": 3000,
+    "open311": 300,
     "exports": 60,
     "flags": 60,
     "support": 30,
@@ -55,8 +57,8 @@ class IpRateLimiter:
         # slowapi blocks on Redis, and its switch to the in-memory fallback is not thread-safe.
         self.thread_limiter = CapacityLimiter(1)
 
-    def build_dependencies(self, limit_name: str, method: str) -> list[params.Depends]:
-        """Returns router dependencies that count its requests of one method under limit_name."""
+    def build_dependencies(self, limit_name: str, *methods: str) -> list[params.Depends]:
+        """Returns router dependencies that count its requests of these methods under limit_name."""
 
         def count_request(request: Request) -> None:
             """slowapi's decorator does the counting, under this function's name."""
@@ -66,7 +68,7 @@ class IpRateLimiter:
         count_within_limit = self.limiter.limit(limit)(count_request)
 
         async def check_ip_limit(request: Request) -> None:
-            if request.method != method:
+            if request.method not in methods:
                 return
             try:
                 await to_thread.run_sync(count_within_limit, request, limiter=self.thread_limiter)

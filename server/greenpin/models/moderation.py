@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, func
+from sqlalchemy import ForeignKey, Identity, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from greenpin.models.base import Base
@@ -11,12 +11,13 @@ class Flag(Base):
     """One caller's request that an operator review an event."""
 
     __tablename__ = "flags"
+    __table_args__ = (UniqueConstraint("event_id", "reporter_hash"),)
 
-    event_id: Mapped[UUID] = mapped_column(
-        ForeignKey("dump_events.id", ondelete="CASCADE"), primary_key=True
-    )
+    id: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("dump_events.id", ondelete="CASCADE"))
     # A keyed hash of the caller and the event: it detects a repeat, and links no two flags.
-    reporter_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    # It is erased after 24 hours.
+    reporter_hash: Mapped[bytes | None]
     reason: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     dismissed_at: Mapped[datetime | None]

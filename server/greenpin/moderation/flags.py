@@ -1,6 +1,7 @@
 """Records, lists and dismisses flags."""
 
 from collections import defaultdict
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select, update
@@ -11,13 +12,16 @@ from greenpin.callers import Caller, hash_identifier
 from greenpin.config import Settings
 from greenpin.events.service import EventNotFoundError
 from greenpin.models import DumpEvent, Flag, OutboxMail, Photo
+from greenpin.pages.urls import build_share_url
 from greenpin.photos.urls import build_photo_url
+
+REPORTER_HASH_LIFETIME = timedelta(hours=24)
 
 
 async def record_flag(
     session: AsyncSession, *, event_id: UUID, reason: str, caller: Caller, settings: Settings
 ) -> None:
-    """Mails the support inbox, unless caller has flagged the event before."""
+    """Mails the support inbox, unless caller has flagged the event in the last 24 hours."""
     # FOR KEY SHARE keeps a concurrent deletion from breaking the flag's foreign key.
     event = await session.get(
         DumpEvent, event_id, with_for_update={"read": True, "key_share": True}
@@ -64,7 +68,7 @@ async def describe_flags(
     storage_keys = await session.scalars(
         select(Photo.storage_key).where(Photo.event_id == event.id).order_by(Photo.sort_index)
     )
-    lines = [f"Event: {event.id}", f"Dump: {settings.public_url}/share/{event.dump_id}"]
+    lines = [f"Event: {event.id}", f"Dump: {settings.public_url}{build_share_url(event.dump_id)}"]
     if event.note:
         lines.append(f"Note: {event.note!r}")
     lines += [f"Photo: {settings.public_url}{build_photo_url(key)}" for key in storage_keys]
@@ -81,3 +85,13 @@ async def dismiss_flags(session: AsyncSession, *, event_id: UUID) -> int:
         .returning(Flag.event_id)
     )
     return len(dismissed_flags.all())
+
+
+async def erase_expired_reporter_hashes(session: AsyncSession) -> None:
+    await session.execute(
+        update(Flag)
+        .where(
+            Flag.reporter_hash.is_not(None), Flag.created_at <= func.now() - REPORTER_HASH_LIFETIME
+        )
+        .values(reporter_hash=None)
+    )

@@ -12,6 +12,7 @@ from pydantic import JsonValue
 from pydantic_core import to_json, to_jsonable_python
 
 from greenpin.errors import ApiError, describe_validation_error
+from greenpin.schemas import normalize_text
 
 Extension = Literal["xml", "json"]
 
@@ -45,14 +46,21 @@ def build_element(tag: str, value: JsonValue) -> Element:
     return element
 
 
-def build_error_response(request: Request, *, status_code: int, description: str) -> Response:
+def build_error_response(request: Request, *, error: ApiError) -> Response:
     response = build_response(
-        [{"code": status_code, "description": description}],
+        # A validation message can quote a control character, which XML cannot represent.
+        [{"code": error.status_code, "description": normalize_text(error.message)}],
         root_tag="errors",
         extension="xml" if request.url.path.endswith(".xml") else "json",
     )
-    response.status_code = status_code
+    response.status_code = error.status_code
+    response.headers.update(error.headers or {})
     return response
+
+
+def convert_validation_error(error: RequestValidationError) -> ApiError:
+    status_code = 404 if any(detail["loc"][0] == "path" for detail in error.errors()) else 400
+    return ApiError(status_code, "invalid_request", describe_validation_error(error))
 
 
 class Open311Route(APIRoute):
@@ -65,11 +73,8 @@ class Open311Route(APIRoute):
             try:
                 return await call_endpoint(request)
             except RequestValidationError as error:
-                is_path_invalid = any(detail["loc"][0] == "path" for detail in error.errors())
-                status_code = 404 if is_path_invalid else 400
-                description = describe_validation_error(error)
+                return build_error_response(request, error=convert_validation_error(error))
             except ApiError as error:
-                status_code, description = error.status_code, error.message
-            return build_error_response(request, status_code=status_code, description=description)
+                return build_error_response(request, error=error)
 
         return handle_request

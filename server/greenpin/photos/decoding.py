@@ -4,11 +4,13 @@ import os
 import struct
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageOps, PngImagePlugin
+from PIL import ExifTags, Image, ImageOps, PngImagePlugin, WebPImagePlugin
 
 from greenpin.errors import ApiError
 
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# Without the import of WebPImagePlugin, the first upload that is neither JPEG nor PNG loads all of
+# Pillow's plugins, 9 MB.
+ACCEPTED_FORMATS = ("JPEG", "PNG", WebPImagePlugin.WebPImageFile.format)
 # Pillow reports corrupt data through all of these types.
 CORRUPT_DATA_ERRORS = (ArithmeticError, IndexError, OSError, SyntaxError, ValueError, struct.error)
 PHOTO_SIDE_PX = 1600
@@ -16,12 +18,15 @@ MAX_SOURCE_SIDE_PX = 30_000
 
 # Each limit keeps one decoding at about 80 MB. A baseline JPEG is scaled down as it is decoded;
 # a PNG or a progressive JPEG takes up to 8 bytes a pixel, and a WebP 16.
-MAX_BASELINE_JPEG_PIXEL_COUNT = 50_000_000
-MAX_FULL_FRAME_PIXEL_COUNT = 8_000_000
-MAX_WEBP_PIXEL_COUNT = 4_000_000
+MAX_PIXEL_COUNTS = {
+    "baseline JPEG": 50_000_000,
+    "progressive JPEG": 8_000_000,
+    "PNG": 8_000_000,
+    "WEBP": 4_000_000,
+}
 
 # A baseline JPEG with one scan per channel is buffered whole, which its header does not reveal.
-# With JPEGMEM, libjpeg refuses a larger buffer than MAX_FULL_FRAME_PIXEL_COUNT needs.
+# With JPEGMEM, libjpeg refuses a larger buffer than the largest progressive JPEG needs.
 os.environ.setdefault("JPEGMEM", "70M")
 # The default lets the compressed text chunks of a small PNG expand to 64 million characters.
 PngImagePlugin.MAX_TEXT_MEMORY = 2 * 1024 * 1024
@@ -40,7 +45,7 @@ def decode_image(file: BinaryIO) -> Image.Image:
             # which fails on malformed ones.
             orientation = read_orientation(source)
     except Image.DecompressionBombError as error:
-        message = f"file must have at most {MAX_BASELINE_JPEG_PIXEL_COUNT} pixels"
+        message = f"file must have at most {max(MAX_PIXEL_COUNTS.values())} pixels"
         raise PhotoTooLargeError(message) from error
     except CORRUPT_DATA_ERRORS as error:
         message = "file must be a complete JPEG, PNG or WebP image"
@@ -70,26 +75,26 @@ def load_fitted_image(source: Image.Image) -> Image.Image:
     fitted_size = fit_size(source_size, max_side_px=PHOTO_SIDE_PX)
     # draft() makes the decoder scale the image down, or returns None if the decoder cannot.
     is_scalable = source.draft(None, fitted_size) is not None
-    check_size(source_size, max_pixel_count=get_max_pixel_count(source, is_scalable=is_scalable))
+    check_size(source_size, format_name=get_format_name(source, is_scalable=is_scalable))
     if source.mode == "I;16":
         # convert() clips 16-bit values to 255 instead of scaling them.
         source = source.point(lambda value: value / 257).convert("L")
     return source.resize(fitted_size)
 
 
-def get_max_pixel_count(source: Image.Image, *, is_scalable: bool) -> int:
-    if source.format == "WEBP":
-        return MAX_WEBP_PIXEL_COUNT
-    if is_scalable and not source.info.get("progressive"):
-        return MAX_BASELINE_JPEG_PIXEL_COUNT
-    return MAX_FULL_FRAME_PIXEL_COUNT
+def get_format_name(source: Image.Image, *, is_scalable: bool) -> str:
+    if source.format in ("PNG", "WEBP"):
+        return source.format
+    is_baseline = is_scalable and not source.info.get("progressive")
+    return "baseline JPEG" if is_baseline else "progressive JPEG"
 
 
-def check_size(size: tuple[int, int], *, max_pixel_count: int) -> None:
+def check_size(size: tuple[int, int], *, format_name: str) -> None:
     width, height = size
+    max_pixel_count = MAX_PIXEL_COUNTS[format_name]
     if width * height > max_pixel_count or max(size) > MAX_SOURCE_SIDE_PX:
         raise PhotoTooLargeError(
-            f"file of this format must have at most {max_pixel_count} pixels and "
+            f"file in {format_name} format must have at most {max_pixel_count} pixels and "
             f"{MAX_SOURCE_SIDE_PX} a side, received {width} x {height}"
         )
 

@@ -26,22 +26,27 @@ def write_photo_files(
     photo_directory: Path, storage_key: str, photo: EncodedPhoto, *, fsync: bool = True
 ) -> None:
     """An upload needs fsync, because the app deletes its copy once the action is acknowledged."""
+    photo_path = get_photo_path(photo_directory, storage_key)
     thumbnail_path = get_thumbnail_path(photo_directory, storage_key)
+    photo_path.parent.mkdir(parents=True, exist_ok=True)
     try:
-        write_file(get_photo_path(photo_directory, storage_key), photo.jpeg, fsync=fsync)
-        write_file(thumbnail_path, photo.thumbnail_jpeg, fsync=fsync)
+        photo_path.write_bytes(photo.jpeg)
+        thumbnail_path.write_bytes(photo.thumbnail_jpeg)
+        if fsync:
+            # A new file survives a power failure only if its directory entry does.
+            for path in (photo_path, thumbnail_path, photo_path.parent, photo_directory):
+                flush_to_disk(path)
     except OSError:
         delete_photo_files(photo_directory, storage_key)
         raise
 
 
-def write_file(path: Path, content: bytes, *, fsync: bool) -> None:
-    path.parent.mkdir(parents=True, exist_ok=True)
-    with path.open("wb") as file:
-        file.write(content)
-        if fsync:
-            file.flush()
-            os.fsync(file.fileno())
+def flush_to_disk(path: Path) -> None:
+    file_descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(file_descriptor)
+    finally:
+        os.close(file_descriptor)
 
 
 def delete_photo_files(photo_directory: Path, storage_key: str) -> None:

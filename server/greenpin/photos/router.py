@@ -1,6 +1,7 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
+from typing import Any
 
 from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
@@ -17,13 +18,11 @@ from greenpin.photos.service import store_photo
 router = APIRouter(prefix="/photos", tags=["photos"])
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+JPEG_MEDIA_TYPE = "image/jpeg"
+JPEG_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {JPEG_MEDIA_TYPE: {}}}}
 
 # One decoded image at a time bounds the memory of a server process.
 encoding_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo-encoding")
-
-
-class JpegResponse(FileResponse):
-    media_type = "image/jpeg"
 
 
 @router.post("")
@@ -46,20 +45,20 @@ async def upload_photo(
     return UploadedPhoto.model_validate(photo)
 
 
-@router.get("/{storage_key}", response_class=JpegResponse)
-def get_photo(storage_key: str, settings: SettingsDep) -> JpegResponse:
+@router.get("/{storage_key}", response_class=FileResponse, responses=JPEG_RESPONSES)
+def get_photo(storage_key: str, settings: SettingsDep) -> FileResponse:
     return build_jpeg_response(storage_key, get_photo_path(settings.photo_directory, storage_key))
 
 
-@router.get("/{storage_key}/thumbnail", response_class=JpegResponse)
-def get_thumbnail(storage_key: str, settings: SettingsDep) -> JpegResponse:
+@router.get("/{storage_key}/thumbnail", response_class=FileResponse, responses=JPEG_RESPONSES)
+def get_thumbnail(storage_key: str, settings: SettingsDep) -> FileResponse:
     path = get_thumbnail_path(settings.photo_directory, storage_key)
     return build_jpeg_response(storage_key, path)
 
 
-def build_jpeg_response(storage_key: str, path: Path) -> JpegResponse:
+def build_jpeg_response(storage_key: str, path: Path) -> FileResponse:
     if not STORAGE_KEY_PATTERN.fullmatch(storage_key) or not path.is_file():
         raise ApiError(404, "photo_not_found", "storageKey names no photo")
     # "private" keeps a removed photo out of shared caches.
     headers = {"Cache-Control": "private, max-age=604800, immutable"}
-    return JpegResponse(path, media_type=JpegResponse.media_type, headers=headers)
+    return FileResponse(path, media_type=JPEG_MEDIA_TYPE, headers=headers)

@@ -11,7 +11,7 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from greenpin.actions.schemas import PhotoReference
-from greenpin.callers import Caller
+from greenpin.callers import Caller, lock_caller
 from greenpin.errors import ApiError
 from greenpin.models import DumpEvent, Photo
 from greenpin.photos.encoding import EncodedPhoto
@@ -20,6 +20,8 @@ from greenpin.photos.files import delete_photo_files, generate_storage_key, writ
 logger = logging.getLogger(__name__)
 
 UNATTACHED_PHOTO_LIFETIME = timedelta(hours=24)
+# Deleting one batch's files must take less than the timeout of an idle transaction.
+PURGE_BATCH_SIZE = 100
 
 
 def build_unattached_photo(
@@ -38,6 +40,7 @@ async def store_photo(
     session: AsyncSession, *, encoded_photo: EncodedPhoto, caller: Caller, photo_directory: Path
 ) -> Photo:
     """Commits the row before writing the files, so that a crash leaves no untracked file."""
+    await lock_caller(session, caller=caller)
     photo = build_unattached_photo(
         storage_key=generate_storage_key(), encoded_photo=encoded_photo, caller=caller
     )
@@ -79,22 +82,33 @@ async def attach_photos(
             raise ApiError(422, "photo_not_found", message)
 
 
-async def expire_event_photos(session: AsyncSession, *, event_id: UUID) -> None:
-    """Detaches the event's photos. purge_expired_photos deletes them after the commit."""
-    await session.execute(
+async def expire_event_photos(session: AsyncSession, *, event_id: UUID) -> Sequence[str]:
+    """Returns their storage keys. If the caller fails to delete them, the purge job does."""
+    storage_keys = await session.scalars(
         update(Photo)
         .where(Photo.event_id == event_id)
         .values(dump_id=None, event_id=None, sort_index=None, taken_at=None, expires_at=func.now())
+        .returning(Photo.storage_key)
     )
+    return storage_keys.all()
 
 
 async def purge_expired_photos(session: AsyncSession, *, photo_directory: Path) -> None:
-    """Deletes the files before the commit, so that an interrupted run is repeated in full."""
-    expired_ids = (
-        select(Photo.id).where(Photo.expires_at <= func.now()).with_for_update(skip_locked=True)
+    select_batch = (
+        select(Photo.storage_key)
+        .where(Photo.expires_at <= func.now())
+        .limit(PURGE_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
     )
-    storage_keys = await session.scalars(
-        delete(Photo).where(Photo.id.in_(expired_ids)).returning(Photo.storage_key)
-    )
+    while storage_keys := (await session.scalars(select_batch)).all():
+        await delete_photos(session, storage_keys=storage_keys, photo_directory=photo_directory)
+        await session.commit()
+
+
+async def delete_photos(
+    session: AsyncSession, *, storage_keys: Sequence[str], photo_directory: Path
+) -> None:
+    """Deletes the files before their rows, so that a crash leaves no untracked file."""
     for storage_key in storage_keys:
         await to_thread.run_sync(delete_photo_files, photo_directory, storage_key)
+    await session.execute(delete(Photo).where(Photo.storage_key.in_(storage_keys)))

@@ -7,10 +7,11 @@ import uvicorn
 from fastapi import FastAPI
 
 from greenpin.accounts.facebook_client import FacebookClient
+from greenpin.config import load_settings
 from greenpin.mail.smtp import send_smtp_mail
 from greenpin.main import create_app
 from greenpin.production.logs import LOG_CONFIG, AccessLogMiddleware
-from greenpin.production.settings import ProductionSettings, load_production_settings
+from greenpin.production.settings import ProductionSettings
 
 MAX_WEBSOCKET_FRAME_BYTES = 1024
 SHUTDOWN_TIMEOUT_SECONDS = 30
@@ -27,7 +28,7 @@ def create_facebook_client(settings: ProductionSettings) -> FacebookClient | Non
 
 
 def create_production_app() -> FastAPI:
-    settings = load_production_settings()
+    settings = load_settings(ProductionSettings)
     app = create_app(
         settings,
         mail_sender=partial(send_smtp_mail, settings=settings),

@@ -28,6 +28,11 @@ LOG_CONFIG: dict[str, Any] = {
 class RedactingFormatter(logging.Formatter):
     """Omits exception messages, which can quote input: PostgreSQL's include the failing row."""
 
+    def format(self, record: logging.LogRecord) -> str:
+        # exc_text caches the unredacted traceback if another handler has formatted the record.
+        record.exc_text = None
+        return super().format(record)
+
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
         errors: list[BaseException] = []
         error = exc_info[1]

@@ -9,11 +9,9 @@ from pydantic import (
     Field,
     IPvAnyNetwork,
     SecretStr,
-    ValidationError,
     field_validator,
     model_validator,
 )
-from pydantic_core import ErrorDetails
 from pydantic_settings import NoDecode
 
 from greenpin.config import Settings
@@ -24,10 +22,6 @@ MIN_DISTINCT_CHARACTER_COUNT = 8
 PLACEHOLDER_PATTERN = re.compile(
     r"(change|replace).?(me|this)|placeholder|development|example", re.IGNORECASE
 )
-
-
-class SettingsError(Exception):
-    """Its message is one line that names each invalid environment variable."""
 
 
 class ProductionSettings(Settings):
@@ -67,13 +61,6 @@ class ProductionSettings(Settings):
             raise ValueError(f"must have the form https://HOST, received {public_url!r}")
         return public_url
 
-    @field_validator("database_url")
-    @classmethod
-    def require_postgresql(cls, database_url: str) -> str:
-        if not database_url.startswith(("postgresql://", "postgres://")):
-            raise ValueError("must start with postgresql://")
-        return database_url
-
     @field_validator("redis_url")
     @classmethod
     def require_redis(cls, redis_url: str | None) -> str | None:
@@ -100,16 +87,3 @@ class ProductionSettings(Settings):
         if bool(self.facebook_app_id) != bool(self.facebook_app_secret):
             raise ValueError("FACEBOOK_APP_ID and FACEBOOK_APP_SECRET must be set together")
         return self
-
-
-def load_production_settings() -> ProductionSettings:
-    try:
-        return ProductionSettings()
-    except ValidationError as error:
-        raise SettingsError("; ".join(map(describe_setting_error, error.errors()))) from None
-
-
-def describe_setting_error(error: ErrorDetails) -> str:
-    message = "must be set" if error["type"] == "missing" else error["msg"]
-    message = message.removeprefix("Value error, ")
-    return f"{str(error['loc'][0]).upper()}: {message}" if error["loc"] else message

@@ -3,12 +3,16 @@
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from greenpin.cursors import decode_distance_cursor, decode_time_cursor, encode_cursor
+from greenpin.cursors import (
+    PAGE_QUERY_LIMIT,
+    build_page_fields,
+    decode_distance_cursor,
+    decode_time_cursor,
+)
 from greenpin.dumps.schemas import DumpPage
 from greenpin.dumps.service import PUBLIC_DUMP_COLUMNS
 from greenpin.enums import DumpStatus, WasteType
 from greenpin.models import Dump
-from greenpin.schemas import PAGE_SIZE
 from greenpin.search.filters import DumpFilter
 from greenpin.search.queries import (
     AnySelect,
@@ -22,15 +26,10 @@ from greenpin.search.schemas import MAX_EXPORT_ROW_COUNT, DumpSummary, ListQuery
 
 
 async def load_dump_page(session: AsyncSession, *, query: ListQuery) -> DumpPage:
-    # The extra row tells whether another page follows.
-    statement = select_page_rows(query=query, limit=PAGE_SIZE + 1)
+    statement = select_page_rows(query=query, limit=PAGE_QUERY_LIMIT)
     rows = (await execute_search(session, statement=statement)).mappings().all()
-    page = DumpPage.model_validate({"items": rows[:PAGE_SIZE]})
-    if len(rows) > PAGE_SIZE:
-        last_row = rows[PAGE_SIZE - 1]
-        sort_value = last_row["distance_m" if query.sort == "distance" else "created_at"]
-        page.next_cursor = encode_cursor(sort_value, last_row["id"])
-    return page
+    sort_column = "distance_m" if query.sort == "distance" else "created_at"
+    return DumpPage.model_validate(build_page_fields(rows, sort_column=sort_column))
 
 
 def select_page_rows(*, query: ListQuery, limit: int) -> AnySelect:

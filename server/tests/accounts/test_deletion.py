@@ -2,9 +2,11 @@ import asyncio
 
 import pytest
 
+from greenpin.photos.service import store_photo
 from tests.accounts.requests import get_error, log_in, request_reset, sign_up
 from tests.factories import (
     build_action,
+    build_image,
     count_rows,
     get_dump,
     offset_latitude,
@@ -12,6 +14,7 @@ from tests.factories import (
     update_dump,
     upload_photo,
 )
+from tests.photos.images import post_photo
 
 
 async def test_deletion_revokes_the_token(user_client):
@@ -88,3 +91,18 @@ async def test_writes_concurrent_with_deletion_succeed_or_answer_401(client, use
     assert {response.status_code for response in responses} <= {200, 202, 401}
     assert count_rows(database, "users") == 0
     assert database.execute("SELECT id FROM dump_events WHERE NOT anonymous").fetchall() == []
+
+
+async def test_upload_is_refused_if_the_account_is_deleted_during_its_encoding(
+    user_client, database, monkeypatch
+):
+    async def store_photo_after_deletion(session, **arguments):
+        await user_client.delete("/me")
+        return await store_photo(session, **arguments)
+
+    monkeypatch.setattr("greenpin.photos.router.store_photo", store_photo_after_deletion)
+
+    response = await post_photo(user_client, build_image())
+
+    assert get_error(response) == (401, "unauthorized")
+    assert count_rows(database, "photos") == 0

@@ -21,27 +21,27 @@ INVALID_CODE_ERROR = (422, "invalid_reset_code")
 
 
 @pytest.fixture(autouse=True)
-async def token(client):
+async def signup_token(client):
     return (await sign_up(client)).json()["token"]
 
 
 @pytest.fixture
-async def code(client, sent_mails):
+async def reset_code(client, sent_mails):
     await request_reset(client)
     return extract_code(sent_mails[-1].body)
 
 
-async def test_reset_replaces_the_password(client, code):
-    await confirm_reset(client, code)
+async def test_reset_replaces_the_password(client, reset_code):
+    await confirm_reset(client, reset_code)
 
     assert (await log_in(client, password=NEW_PASSWORD)).status_code == 200
     assert (await log_in(client)).status_code == 401
 
 
-async def test_reset_revokes_earlier_tokens_only(client, token, code):
-    new_token = (await confirm_reset(client, code)).json()["token"]
+async def test_reset_revokes_earlier_tokens_only(client, signup_token, reset_code):
+    new_token = (await confirm_reset(client, reset_code)).json()["token"]
 
-    assert get_error(await get_account(client, token)) == (401, "unauthorized")
+    assert get_error(await get_account(client, signup_token)) == (401, "unauthorized")
     assert (await get_account(client, new_token)).status_code == 200
 
 
@@ -56,8 +56,8 @@ async def test_reset_ignores_case_and_spaces_in_the_address(client, sent_mails):
 
 
 @pytest.mark.parametrize("separator", [" ", "-", "\N{NO-BREAK SPACE}"])
-async def test_code_is_accepted_with_separators(client, code, separator):
-    response = await confirm_reset(client, f" {code[:3]}{separator}{code[3:]}\n")
+async def test_code_is_accepted_with_separators(client, reset_code, separator):
+    response = await confirm_reset(client, f" {reset_code[:3]}{separator}{reset_code[3:]}\n")
 
     assert response.status_code == 200
 
@@ -78,36 +78,36 @@ async def test_reset_ignores_a_facebook_account(client, database, sent_mails):
     assert sent_mails == []
 
 
-async def test_code_works_once_under_concurrent_use(client, code):
-    responses = await asyncio.gather(*(confirm_reset(client, code) for _ in range(3)))
+async def test_code_works_once_under_concurrent_use(client, reset_code):
+    responses = await asyncio.gather(*(confirm_reset(client, reset_code) for _ in range(3)))
 
     assert sorted(response.status_code for response in responses) == [200, 422, 422]
 
 
-async def test_code_expires_after_15_minutes(client, database, code):
+async def test_code_expires_after_15_minutes(client, database, reset_code):
     database.execute("UPDATE reset_codes SET created_at = now() - interval '15 minutes'")
 
-    assert get_error(await confirm_reset(client, code)) == INVALID_CODE_ERROR
+    assert get_error(await confirm_reset(client, reset_code)) == INVALID_CODE_ERROR
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 422)])
-async def test_code_allows_5_attempts(client, code, failure_count, expected_status):
+async def test_code_allows_5_attempts(client, reset_code, failure_count, expected_status):
     await asyncio.gather(*(confirm_reset(client, "0") for _ in range(failure_count)))
 
-    assert (await confirm_reset(client, code)).status_code == expected_status
+    assert (await confirm_reset(client, reset_code)).status_code == expected_status
 
 
-async def test_new_code_replaces_the_previous_one(client, code):
+async def test_new_code_replaces_the_previous_one(client, reset_code):
     await request_reset(client)
 
-    assert get_error(await confirm_reset(client, code)) == INVALID_CODE_ERROR
+    assert get_error(await confirm_reset(client, reset_code)) == INVALID_CODE_ERROR
 
 
-async def test_code_does_not_reset_another_account(client, code):
+async def test_code_does_not_reset_another_account(client, reset_code):
     await sign_up(client, email="other@example.org")
     await request_reset(client, "other@example.org")
 
-    response = await confirm_reset(client, code, email="other@example.org")
+    response = await confirm_reset(client, reset_code, email="other@example.org")
 
     assert get_error(response) == INVALID_CODE_ERROR
 
@@ -119,10 +119,10 @@ async def test_address_gets_5_codes_a_day(client, database):
     assert count_rows(database, "reset_codes") == 5
 
 
-async def test_reset_lifts_the_limit_on_failed_logins(client, code):
+async def test_reset_lifts_the_limit_on_failed_logins(client, reset_code):
     await asyncio.gather(*(log_in(client, password="incorrect") for _ in range(10)))
 
-    await confirm_reset(client, code)
+    await confirm_reset(client, reset_code)
 
     assert (await log_in(client, password=NEW_PASSWORD)).status_code == 200
 

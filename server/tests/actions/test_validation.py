@@ -5,6 +5,7 @@ import pytest
 
 from tests.factories import build_action, count_rows, post_action, report_dump
 
+JSON_HEADERS = {"Content-Type": "application/json"}
 PHOTO = {"storageKey": "0" * 32, "takenAt": "2027-01-08T10:00:00Z"}
 
 
@@ -17,6 +18,7 @@ PHOTO = {"storageKey": "0" * 32, "takenAt": "2027-01-08T10:00:00Z"}
         ({"lat": True}, "lat"),
         ({"lat": float("nan")}, "lat"),
         ({"accuracyM": -1}, "accuracyM"),
+        ({"accuracyM": 1e30}, "accuracyM"),
         ({"ageSeconds": float("inf")}, "ageSeconds"),
         ({"size": "truck"}, "size"),
         ({"types": []}, "types"),
@@ -38,9 +40,7 @@ async def test_invalid_field_is_named_and_nothing_is_stored(client, database, fi
     # httpx's json parameter refuses NaN and Infinity.
     body = json.dumps(await build_action(client) | fields)
 
-    response = await client.post(
-        "/actions", content=body, headers={"Content-Type": "application/json"}
-    )
+    response = await client.post("/actions", content=body, headers=JSON_HEADERS)
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
     assert field_name in response.json()["message"]
@@ -70,3 +70,9 @@ async def test_signed_out_action_requires_an_install_id(client):
 
     assert response.status_code == 422
     assert "X-Install-Id" in response.json()["message"]
+
+
+async def test_malformed_json_is_reported_as_an_error_of_the_body(client):
+    response = await client.post("/actions", content='{"kind"', headers=JSON_HEADERS)
+
+    assert response.json() == {"code": "invalid_request", "message": "body: JSON decode error"}

@@ -47,6 +47,8 @@ async def contact_support(app, address="192.0.2.1"):
         ("POST", "/auth/login"),
         ("POST", "/photos"),
         ("POST", "/actions"),
+        ("GET", "/dumps"),
+        ("GET", "/dumps/summary"),
         ("GET", "/export.csv"),
         ("POST", f"/events/{ABSENT_ID}/flags"),
         ("POST", "/support"),
@@ -57,6 +59,19 @@ async def test_request_above_the_limit_answers_429(client, method, path):
 
     assert [response.status_code == 429 for response in responses] == [False, False, True]
     assert responses[2].json() == {"code": "limit_reached", "message": "limit reached, try later"}
+    assert responses[2].headers["Retry-After"] == "300"
+
+
+async def test_head_request_counts_as_an_export(client):
+    statuses = [(await client.head("/export.csv")).status_code for _ in range(3)]
+
+    assert statuses == [200, 200, 429]
+
+
+async def test_open311_limit_answers_in_the_format_of_the_standard(client):
+    responses = [await client.get("/open311/v2/requests.json") for _ in range(3)]
+
+    assert responses[2].json() == [{"code": 429, "description": "limit reached, try later"}]
     assert responses[2].headers["Retry-After"] == "300"
 
 

@@ -1,11 +1,9 @@
 import asyncio
 import json
-import socket
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import pytest
-import uvicorn
 from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed, InvalidStatus
 
@@ -13,6 +11,7 @@ from greenpin.bounds import parse_bounds
 from greenpin.live.hub import MAX_QUEUED_FRAME_COUNT, LiveHub
 from greenpin.main import create_app
 from tests.factories import LAT, LNG, clean_dump, report_dump
+from tests.loopback import serve_on_loopback
 
 BBOX = "17,48,18,49"
 
@@ -25,14 +24,9 @@ def live_app(settings, database, mail_sender):
 
 @pytest.fixture
 async def open_socket(live_app):
-    server_socket = socket.create_server(("127.0.0.1", 0))
-    url = f"ws://127.0.0.1:{server_socket.getsockname()[1]}/live"
-    server = uvicorn.Server(uvicorn.Config(live_app, log_config=None))
-    server_task = asyncio.create_task(server.serve([server_socket]))
-    async with AsyncExitStack() as stack:
+    async with serve_on_loopback(live_app) as address, AsyncExitStack() as stack:
+        url = f"ws://{address}/live"
         yield lambda query="": stack.enter_async_context(connect(url + query, proxy=None))
-    server.should_exit = True
-    await server_task
 
 
 async def receive_frame(websocket):

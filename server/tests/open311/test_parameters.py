@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from xml.etree.ElementTree import fromstring
 
 import pytest
 
@@ -112,3 +113,9 @@ async def test_pages_count_from_1_newest_first(client, database):
     dump_ids = [insert_dump(database, created_at=subtract_days(index)) for index in range(5)]
 
     assert await list_request_ids(client, page=2, page_size=2) == dump_ids[2:4]
+
+
+async def test_error_that_quotes_a_control_character_is_well_formed_xml(client):
+    response = await client.get("/open311/v2/requests.xml?service_request_id=%01")
+
+    assert fromstring(response.content).findtext("error/code") == "400"

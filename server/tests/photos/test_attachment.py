@@ -89,3 +89,16 @@ async def test_purge_keeps_an_attached_photo(client, database, session, settings
     await run_purge(session, settings)
 
     assert (await client.get(f"/photos/{photo['storageKey']}")).status_code == 200
+
+
+async def test_purge_deletes_more_photos_than_one_batch(
+    client, database, session, settings, monkeypatch
+):
+    monkeypatch.setattr("greenpin.photos.service.PURGE_BATCH_SIZE", 2)
+    for _ in range(3):
+        await upload_photo(client)
+    backdate_uploads(database, 24)
+
+    await run_purge(session, settings)
+
+    assert (count_rows(database, "photos"), list_photo_files(settings)) == (0, [])

@@ -4,12 +4,9 @@ from unittest.mock import Mock
 import pytest
 from PIL.PngImagePlugin import PngInfo
 
+from tests.accounts.requests import get_error
 from tests.factories import build_image, count_rows, list_photo_files
 from tests.photos.images import build_grey_jpeg, post_photo
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.mark.parametrize(
@@ -45,20 +42,21 @@ async def test_jpeg_above_50_megapixels_is_refused_from_its_header(client, size)
 
 
 @pytest.mark.parametrize(
-    ("size", "image_format", "save_options"),
+    ("size", "image_format", "save_options", "expected_text"),
     [
-        ((4000, 2001), "PNG", {}),
-        ((1, 30_001), "PNG", {}),
-        ((4000, 2001), "JPEG", {"progressive": True}),
-        ((2000, 2001), "WEBP", {}),
+        ((4000, 2001), "PNG", {}, "PNG format must have at most 8000000 pixels"),
+        ((1, 30_001), "PNG", {}, "30000 a side"),
+        ((4000, 2001), "JPEG", {"progressive": True}, "progressive JPEG format"),
+        ((2000, 2001), "WEBP", {}, "WEBP format must have at most 4000000 pixels"),
     ],
 )
 async def test_formats_decoded_at_full_size_have_lower_limits(
-    client, size, image_format, save_options
+    client, size, image_format, save_options, expected_text
 ):
     response = await post_photo(client, build_image(size, image_format, **save_options))
 
     assert get_error(response) == (413, "photo_too_large")
+    assert expected_text in response.json()["message"]
 
 
 @pytest.mark.parametrize(("size", "expected_status"), [((4000, 2000), 200), ((8000, 6000), 422)])
@@ -104,3 +102,12 @@ async def test_full_disk_leaves_no_partial_file(client, settings):
     await post_photo(client, build_image())
 
     assert list_photo_files(settings) == []
+
+
+async def test_full_temporary_directory_is_a_retryable_error(client, monkeypatch):
+    error = OSError(errno.ENOSPC, "No space left on device")
+    monkeypatch.setattr("tempfile.SpooledTemporaryFile.rollover", Mock(side_effect=error))
+
+    response = await post_photo(client, build_image().ljust(1_500_000))
+
+    assert get_error(response) == (503, "unavailable")

@@ -2,7 +2,8 @@ import socket
 
 import pytest
 
-from greenpin.production.settings import ProductionSettings, load_production_settings
+from greenpin.config import load_settings
+from greenpin.production.settings import ProductionSettings
 
 
 @pytest.fixture
@@ -33,4 +34,4 @@ def set_production_environment(monkeypatch, database_url, tmp_path, closed_port)
 
 @pytest.fixture
 def settings(set_production_environment):
-    return load_production_settings()
+    return load_settings(ProductionSettings)

@@ -28,7 +28,7 @@ def trusted_proxies():
 
 
 @pytest.fixture
-def server(database, unused_tcp_port, worker_count, trusted_proxies, monkeypatch):
+def server_process(database, unused_tcp_port, worker_count, trusted_proxies, monkeypatch):
     monkeypatch.setenv("TRUSTED_PROXIES", trusted_proxies)
     options = [f"--port={unused_tcp_port}", f"--workers={worker_count}"]
     command = [sys.executable, "-m", "greenpin", "serve", *options]
@@ -38,7 +38,7 @@ def server(database, unused_tcp_port, worker_count, trusted_proxies, monkeypatch
 
 
 @pytest.fixture
-async def client(server, unused_tcp_port):
+async def client(server_process, unused_tcp_port):
     async with httpx.AsyncClient(
         base_url=f"http://127.0.0.1:{unused_tcp_port}",
         headers={"X-Install-Id": str(uuid4())},
@@ -68,7 +68,7 @@ async def test_development_credentials_are_refused(client):
     assert get_error(facebook_response) == (503, "facebook_unavailable")
 
 
-async def test_log_holds_route_templates_and_no_request_data(client, server):
+async def test_log_holds_route_templates_and_no_request_data(client, server_process):
     token = (await sign_up(client)).json()["token"]
     await get_account(client, token)
     await client.get("/tiles/14/8970/5685")
@@ -76,9 +76,9 @@ async def test_log_holds_route_templates_and_no_request_data(client, server):
     await client.post("/dumps/check", params={"lat": LAT, "lng": LNG})
     live_url = f"ws://127.0.0.1:{client.base_url.port}/live?bbox={LNG},{LAT},18,49"
     async with connect(live_url, proxy=None):
-        server.terminate()
+        server_process.terminate()
 
-    log = server.communicate(timeout=60)[1]
+    log = server_process.communicate(timeout=60)[1]
 
     assert "GET /tiles/{z}/{x}/{y} 200" in log
     assert "POST /dumps/check 200" in log

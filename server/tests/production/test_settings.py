@@ -4,8 +4,9 @@ import pytest
 
 from dev.settings import SERVER_DIRECTORY, DevelopmentSettings
 from greenpin.accounts.facebook_client import FacebookClient
+from greenpin.config import SettingsError, load_settings
 from greenpin.production.app import create_production_app
-from greenpin.production.settings import ProductionSettings, SettingsError, load_production_settings
+from greenpin.production.settings import ProductionSettings
 
 EXAMPLE_VALUES = dict(
     re.findall(r"^([A-Z_]+)=(.*)$", (SERVER_DIRECTORY / ".env.example").read_text(), re.MULTILINE)
@@ -19,7 +20,7 @@ def test_missing_setting_is_named(monkeypatch, name):
     monkeypatch.setenv(name, "")
 
     with pytest.raises(SettingsError, match=f"^{name}: must be set$"):
-        load_production_settings()
+        load_settings(ProductionSettings)
 
 
 @pytest.mark.parametrize(
@@ -45,13 +46,13 @@ def test_unsafe_or_incomplete_setting_is_named(monkeypatch, name, value):
     monkeypatch.setenv(name, value)
 
     with pytest.raises(SettingsError, match=f"^{name}.*$"):
-        load_production_settings()
+        load_settings(ProductionSettings)
 
 
 def test_trusted_proxies_is_a_list_of_addresses_and_networks(monkeypatch):
     monkeypatch.setenv("TRUSTED_PROXIES", "10.0.0.0/8, 192.0.2.1")
 
-    networks = load_production_settings().trusted_proxies
+    networks = load_settings(ProductionSettings).trusted_proxies
 
     assert [str(network) for network in networks] == ["10.0.0.0/8", "192.0.2.1/32"]
 

@@ -5,10 +5,13 @@ from functools import partial
 
 import pytest
 from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import AuthResult
+from pydantic import SecretStr
 
 from greenpin.jobs.tasks import retry_unsent_mail
 from greenpin.mail.smtp import send_smtp_mail
 from tests.accounts.requests import EMAIL, confirm_reset, extract_code, request_reset, sign_up
+from tests.production.certificates import create_server_context
 
 
 class RecordingHandler:
@@ -24,8 +27,15 @@ class RecordingHandler:
 
 
 @pytest.fixture
-def smtp_server(unused_tcp_port):
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=unused_tcp_port)
+def controller_options():
+    return {}
+
+
+@pytest.fixture
+def smtp_server(unused_tcp_port, controller_options):
+    controller = Controller(
+        RecordingHandler(), hostname="127.0.0.1", port=unused_tcp_port, **controller_options
+    )
     controller.start()
     yield controller.handler
     controller.stop()
@@ -105,3 +115,54 @@ async def test_refusal_is_logged_without_the_address(client, smtp_server, caplog
 
     assert "SMTPDataError 550" in caplog.text
     assert EMAIL not in caplog.text
+
+
+def check_smtp_login(server, session, envelope, mechanism, credentials):
+    return AuthResult(success=credentials == (b"greenpin", b"relay password"), handled=False)
+
+
+@pytest.mark.filterwarnings("ignore:Requiring AUTH while not requiring TLS")
+@pytest.mark.parametrize("smtp_security", ["starttls", "tls"])
+class TestRelayWithTlsAndLogin:
+    @pytest.fixture
+    def smtp_password(self):
+        return "relay password"
+
+    @pytest.fixture
+    def smtp_options(self, smtp_security, smtp_password):
+        return {
+            "smtp_security": smtp_security,
+            "smtp_username": "greenpin",
+            "smtp_password": SecretStr(smtp_password),
+        }
+
+    @pytest.fixture
+    def controller_options(self, smtp_security, tmp_path, monkeypatch):
+        certificate_path = tmp_path / "relay.pem"
+        context = create_server_context(certificate_path)
+        monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+        options = {"authenticator": check_smtp_login, "auth_required": True}
+        if smtp_security == "starttls":
+            return options | {"tls_context": context, "require_starttls": True}
+        # auth_require_tls recognizes only STARTTLS.
+        return options | {"ssl_context": context, "auth_require_tls": False}
+
+    async def test_mail_arrives(self, client, smtp_server):
+        await client.post("/support", json={"message": "Hello"})
+
+        assert len(smtp_server.messages) == 1
+
+    @pytest.mark.parametrize("smtp_password", ["incorrect"])
+    async def test_refused_login_is_logged(self, client, smtp_server, caplog):
+        await client.post("/support", json={"message": "Hello"})
+
+        assert smtp_server.messages == []
+        assert "SMTPAuthenticationError 535" in caplog.text
+
+    async def test_untrusted_certificate_is_refused(self, client, smtp_server, monkeypatch, caplog):
+        monkeypatch.delenv("SSL_CERT_FILE")
+
+        await client.post("/support", json={"message": "Hello"})
+
+        assert smtp_server.messages == []
+        assert "failed on attempt 1" in caplog.text
