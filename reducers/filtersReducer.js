@@ -34,5 +34,6 @@ export const filtersSlice = createSlice({
     }
 });
 
-export const {updateFilters, toggleTypeFilter, toggleSizeFilter, clearFilters} = filtersSlice.actions;
+export const {updateFilters, toggleTypeFilter, toggleSizeFilter, clearFilters} =
+    filtersSlice.actions;
 export const {selectFilters, selectStatusFilter, selectHasActiveFilters} = filtersSlice.selectors;

@@ -36,7 +36,12 @@ const FormatField = ({format, onChange}) => {
                 title={label}
                 message={t('export.format.privacy')}
                 onClose={() => setIsSheetOpen(false)}>
-                <RadioGroup label={label} options={options} value={format} onChange={handleChange} />
+                <RadioGroup
+                    label={label}
+                    options={options}
+                    value={format}
+                    onChange={handleChange}
+                />
             </Sheet>
         </>
     );
