@@ -100,7 +100,8 @@ it('re-renders no row when an action is queued', async () => {
     const action = {
         kind: 'update',
         payload: {dumpId: app.server.dumps[0].id, anonymous: true},
-        subject: app.server.dumps[0],
+        ownerId: null,
+        location: {...DEMO_TOWN_CENTER, placeName: null},
         photos: []
     };
 

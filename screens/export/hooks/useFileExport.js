@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {hashKey, useMutation} from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import {useRef} from 'react';
 import {useApiClient} from '../../../api/client';
 import {EXPORT_FORMATS, fetchExport} from '../../../api/exports';
 import {useServices} from '../../../hooks';
+import {useExclusiveCallback} from '../../../hooks/useExclusiveCallback';
 
 /**
  * Downloads the file and opens the share sheet. error is null once request has changed.
@@ -15,8 +15,6 @@ export const useFileExport = request => {
     const client = useApiClient();
     const navigation = useNavigation();
     const {files, share} = useServices();
-    // The mutation's isPending changes too late to stop the second tap of a double tap.
-    const isRunningRef = useRef(false);
 
     const exportFile = async ({filter, format}) => {
         const {extension, mimeType} = EXPORT_FORMATS[format];
@@ -29,21 +27,13 @@ export const useFileExport = request => {
         }
     };
 
-    const mutation = useMutation({
-        mutationFn: exportFile,
-        onSettled: () => {
-            isRunningRef.current = false;
-        }
-    });
+    const mutation = useMutation({mutationFn: exportFile});
+    // mutation.error reports the rejection.
+    const startExport = useExclusiveCallback(() => mutation.mutateAsync(request).catch(() => {}));
 
     return {
         isExporting: mutation.isPending,
         error: hashKey([mutation.variables]) === hashKey([request]) ? mutation.error : null,
-        startExport: () => {
-            if (!isRunningRef.current) {
-                isRunningRef.current = true;
-                mutation.mutate(request);
-            }
-        }
+        startExport
     };
 };
