@@ -1,0 +1,41 @@
+import {screen} from '@testing-library/react-native';
+import {storeUnsentActions} from '../support/accountFlow';
+import {advanceTime, createTestApp, pressControl} from '../support/createTestApp';
+
+const earnBadges = async (awardedBadges, routeName) => {
+    const app = createTestApp({isSignedIn: true, device: {isAirplaneMode: true}});
+    const {submit_action: submitAction} = app.server.handlers;
+    app.server.handlers.submit_action = request => ({...submitAction(request), awardedBadges});
+    await storeUnsentActions(app, [{kind: 'create'}]);
+    await app.launch(routeName);
+    await app.setDevice({isAirplaneMode: false});
+};
+
+it('presents the badge that an action has earned', async () => {
+    await earnBadges(['first_report']);
+
+    expect(screen.getByRole('heading', {name: 'First Report'})).toBeOnTheScreen();
+});
+
+it('presents several new badges in turn', async () => {
+    await earnBadges(['spotter', 'globetrotter']);
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('heading', {name: 'Globetrotter'})).toBeOnTheScreen();
+});
+
+it('closes after the last new badge', async () => {
+    await earnBadges(['first_report']);
+
+    await pressControl('Done');
+    await advanceTime(2_000);
+
+    expect(screen.queryByText('New badge')).toBeNull();
+});
+
+it('does not interrupt a form', async () => {
+    await earnBadges(['first_report'], 'Support');
+
+    expect(screen.queryByText('New badge')).toBeNull();
+});
