@@ -1,34 +1,16 @@
 import {useMutation} from '@tanstack/react-query';
-import {useRef} from 'react';
+import {useExclusiveCallback} from './useExclusiveCallback';
 
-/**
- * A mutation that ignores send while it is in flight, so that a double tap sends once.
- * onSuccess is not called after the component has unmounted.
- */
+/** A mutation that a double tap sends once. onSuccess is not called after an unmount. */
 export const useRequest = ({sendRequest, onSuccess}) => {
-    const isInFlightRef = useRef(false);
-    const {mutate, reset, data, error, isPending, isSuccess} = useMutation({
-        mutationFn: variables => sendRequest(variables),
-        onSettled: () => {
-            isInFlightRef.current = false;
-        }
+    const {mutateAsync, reset, data, error, isPending, isSuccess} = useMutation({
+        mutationFn: sendRequest
     });
+    // A failure is reported through error.
+    const send = useExclusiveCallback(() => mutateAsync(undefined, {onSuccess}).catch(() => {}));
 
-    return {
-        data,
-        error,
-        isPending,
-        isSuccess,
-        send: variables => {
-            if (!isInFlightRef.current) {
-                isInFlightRef.current = true;
-                mutate(variables, {onSuccess});
-            }
-        },
-        clearResult: () => {
-            if (!isInFlightRef.current) {
-                reset();
-            }
-        }
-    };
+    // Resetting a pending mutation would drop its onSuccess.
+    const clearResult = () => !isPending && reset();
+
+    return {data, error, isPending, isSuccess, send, clearResult};
 };

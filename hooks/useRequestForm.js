@@ -15,21 +15,36 @@ import {useRequest} from './useRequest';
  * @param {(values: object) => Promise<*>} options.sendRequest Receives the values cast by schema.
  * @param {(result: *) => void} [options.onSuccess]
  */
-export const useRequestForm = ({schema, initialValues, fieldByErrorCode, ...requestOptions}) => {
+export const useRequestForm = ({
+    schema,
+    initialValues,
+    fieldByErrorCode,
+    sendRequest,
+    onSuccess
+}) => {
     const {t} = useTranslation();
     const {formatError} = useFormatters();
     const inputsRef = useRef({});
-    const request = useRequest(requestOptions);
-    const {values, errors, submitCount, setFieldValue, resetForm, submitForm} = useFormik({
-        initialValues,
-        validationSchema: schema,
-        onSubmit: async validValues => {
-            Keyboard.dismiss();
-            request.send(schema.cast(validValues, {stripUnknown: true}));
-        }
+    const request = useRequest({
+        sendRequest: () => sendRequest(schema.cast(formik.values, {stripUnknown: true})),
+        onSuccess
     });
+    const formik = useFormik({initialValues, validationSchema: schema, onSubmit: request.send});
+    const {values, errors, submitCount} = formik;
     const fieldNames = Object.keys(schema.fields);
     const rejectedField = fieldByErrorCode?.[request.error?.code];
+
+    const submitForm = async () => {
+        const currentErrors = await formik.validateForm();
+        const invalidField = fieldNames.find(name => currentErrors[name]);
+        if (invalidField) {
+            // Focusing a field also scrolls it into view.
+            inputsRef.current[invalidField]?.focus();
+        } else {
+            Keyboard.dismiss();
+        }
+        formik.submitForm();
+    };
 
     const getFieldError = name => {
         if (submitCount > 0 && errors[name]) {
@@ -49,7 +64,7 @@ export const useRequestForm = ({schema, initialValues, fieldByErrorCode, ...requ
         /** Hides every error, and keeps the values that changedValues does not name. */
         restartForm: changedValues => {
             request.clearResult();
-            resetForm({values: {...values, ...changedValues}});
+            formik.resetForm({values: {...values, ...changedValues}});
         },
         /** Returns the props of a TextField. */
         getFieldProps: name => {
@@ -64,7 +79,7 @@ export const useRequestForm = ({schema, initialValues, fieldByErrorCode, ...requ
                 submitBehavior: 'submit',
                 onChangeText: text => {
                     request.clearResult();
-                    setFieldValue(name, text);
+                    formik.setFieldValue(name, text);
                 },
                 onSubmitEditing: () =>
                     nextName ? inputsRef.current[nextName].focus() : submitForm()

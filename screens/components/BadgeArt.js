@@ -10,6 +10,8 @@ const HEXAGON =
 const GLOSS = 'M43 4Q50 0 57 4L86 21Q90 23 92 27Q40 32 7 67V33Q7 25 14 21Z';
 const SPARKLE = 'M23 7Q24 17 33 18Q24 19 23 29Q22 19 13 18Q22 17 23 7Z';
 const FACE_TRANSFORM = 'translate(10 10) scale(0.8)';
+// 48 periods equal the perimeter of HEXAGON, so that the dots show no seam.
+const DOT_PATTERN = [0.1, 5.95];
 const GLYPH_SCALE = 0.42;
 
 const EarnedShape = ({code}) => {
@@ -57,7 +59,7 @@ const LockedShape = () => {
                 stroke={colors.controlBorder}
                 strokeWidth={2.6}
                 strokeLinecap="round"
-                strokeDasharray="0.1 6"
+                strokeDasharray={DOT_PATTERN}
             />
             <Path d={HEXAGON} fill={colors.surfaceMuted} transform={FACE_TRANSFORM} />
         </>

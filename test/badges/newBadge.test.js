@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {storeUnsentActions} from '../support/accountFlow';
+import {storeOwnReport} from '../support/accountFlow';
 import {advanceTime, createTestApp, pressControl} from '../support/createTestApp';
 
 const earnBadges = async (awardedBadges, routeName) => {
     const app = createTestApp({isSignedIn: true, device: {isAirplaneMode: true}});
     const {submit_action: submitAction} = app.server.handlers;
     app.server.handlers.submit_action = request => ({...submitAction(request), awardedBadges});
-    await storeUnsentActions(app, [{kind: 'create'}]);
+    await storeOwnReport(app);
     await app.launch(routeName);
     await app.setDevice({isAirplaneMode: false});
 };

@@ -1,3 +1,4 @@
+import {submitReport} from '../e2e/support/reportFlow';
 import {defineState, expect} from './defineState';
 
 const openBadges = async ({app, t}, launchOptions) => {
@@ -31,6 +32,14 @@ defineState(
 defineState('badges-sheet-locked', async ({page, app, api, t}) => {
     await openBadges({app, t}, {session: await api.signInAs('demo')});
     await openBadgeSheet(page, 'Watchdog');
+});
+
+defineState('badges-new', async ({app, api, emptySite, t}) => {
+    await app.launch({session: await api.createAccount(), device: emptySite});
+    await app.pressControl(t('map.report'));
+    await submitReport({app, t});
+    await expect(app.getByText(t('badges.newBadge'))).toBeInViewport();
+    await expect(app.getByText(t('queue.sent'))).toBeHidden();
 });
 
 defineState('badges-all-earned', async ({app, api, t}) => {

@@ -1,4 +1,5 @@
 import {fillField, openSettings} from '../e2e/support/accountFlow';
+import {seedQueue} from '../e2e/support/seedQueue';
 import {defineState, expect} from './defineState';
 
 const openSheet = async (page, name) => {
@@ -68,6 +69,14 @@ defineState(
     },
     {isMain: true}
 );
+
+defineState('settings-sign-out-unsent', async ({page, app, api}) => {
+    const session = await api.createAccount();
+    await app.launch({session, device: {isAirplaneMode: true}});
+    await seedQueue(page, [{picture: 'bags', ownerId: session.user.id}]);
+    await app.pressControl('Settings', 'tab');
+    await openSheet(page, 'Sign out');
+});
 
 defineState('settings-support-sent', async ({app, t}) => {
     await openSettings({app, t});

@@ -1,16 +1,18 @@
 import {screen} from '@testing-library/react-native';
-import {readStoredUser, storeUnsentActions} from '../support/accountFlow';
+import {readStoredUser, storeOwnReport} from '../support/accountFlow';
 import {createTestApp, enterText, getRouteName, pressControl} from '../support/createTestApp';
 
-const openSettings = async ({unsentActions = [], ...options} = {}) => {
+const openSettings = async ({hasUnsentReport, ...options} = {}) => {
     const app = createTestApp({isSignedIn: true, ...options});
-    await storeUnsentActions(app, unsentActions);
+    if (hasUnsentReport) {
+        await storeOwnReport(app);
+    }
     await app.launch('Tabs', {screen: 'Settings'});
     return app;
 };
 
 const openSettingsWithUnsentReport = () =>
-    openSettings({unsentActions: [{kind: 'create'}], device: {hasServerErrors: true}});
+    openSettings({hasUnsentReport: true, device: {hasServerErrors: true}});
 
 it('leads a signed-out user to Sign-in', async () => {
     await openSettings({isSignedIn: false});

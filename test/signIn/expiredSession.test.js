@@ -1,10 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {storeUnsentActions, submitCredentials} from '../support/accountFlow';
+import {storeOwnReport, submitCredentials} from '../support/accountFlow';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
 
 const expireTokenWithTwoActionsQueued = async () => {
     const app = createTestApp({isSignedIn: true, device: {isAirplaneMode: true}});
-    await storeUnsentActions(app, [{kind: 'create'}, {kind: 'create'}]);
+    await storeOwnReport(app);
+    await storeOwnReport(app);
     await app.launch();
     app.server.usersByToken.clear();
     await app.setDevice({isAirplaneMode: false});

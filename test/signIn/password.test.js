@@ -16,6 +16,8 @@ const openSignIn = async params => {
     return app;
 };
 
+const getFocusedLabel = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
+
 it('stores the session in the keychain', async () => {
     const app = await openSignIn();
 
@@ -98,7 +100,15 @@ it('moves the focus from the address to the password with the return key', async
 
     await fireEventAsync(screen.getByLabelText('E-mail'), 'submitEditing');
 
-    expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toBe('Password');
+    expect(getFocusedLabel()).toBe('Password');
+});
+
+it('focuses the first invalid field on submit', async () => {
+    await openSignIn();
+
+    await pressControl('Sign in');
+
+    expect(getFocusedLabel()).toBe('E-mail');
 });
 
 it('marks the button busy while the server has not answered', async () => {

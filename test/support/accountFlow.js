@@ -1,6 +1,6 @@
-import {loadActionStore} from '../../queue/actionStore';
 import {PASSWORD} from '../standInServer/createDatabase';
 import {enterText, pressControl} from './createTestApp';
+import {storeQueuedAction} from './storeQueuedAction';
 
 export const enterCredentials = async ({email = 'jana@example.org', password = PASSWORD} = {}) => {
     await enterText('E-mail', email);
@@ -15,16 +15,9 @@ export const submitCredentials = async credentials => {
 export const readStoredUser = async app =>
     JSON.parse(await app.services.keychain.readSecret())?.user ?? null;
 
-/** Stores one unsent action of app.user for each of drafts. Call it before app.launch. */
-export const storeUnsentActions = async ({services, user}, drafts) => {
-    const store = await loadActionStore({storage: services.storage.queue, files: services.files});
-    for (const [index, draft] of drafts.entries()) {
-        await store.addAction({
-            ownerId: user.id,
-            payload: {anonymous: false, size: 'bag', types: ['plastic']},
-            location: {lat: 48 + index, lng: 17, placeName: null},
-            photos: [{uri: 'file:///cache/camera.jpg', takenAt: new Date().toISOString()}],
-            ...draft
-        });
-    }
-};
+/** Stores an unsent report in the name of app.user. Call it before app.launch. */
+export const storeOwnReport = app =>
+    storeQueuedAction(app, {
+        ownerId: app.user.id,
+        payload: {size: 'bag', types: ['plastic'], anonymous: false}
+    });

@@ -34,22 +34,19 @@ const LocationStep = () => {
                     </Card>
                 </OnboardingPage>
             </ScrollView>
-            <Button
-                label={t('onboarding.continue')}
-                onPress={() => request.send()}
-                style={styles.button}
-            />
+            <Button label={t('onboarding.continue')} onPress={request.send} style={styles.button} />
         </>
     );
 };
 
 const styles = StyleSheet.create({
-    scrollArea: {paddingTop: Spacing.sm},
+    scrollArea: {paddingTop: Spacing.xl},
     batteryNote: {
         alignSelf: 'stretch',
         flexDirection: 'row',
         alignItems: 'center',
         gap: Spacing.md,
+        marginTop: Spacing.sm,
         padding: Spacing.md
     },
     batteryText: {flex: 1},

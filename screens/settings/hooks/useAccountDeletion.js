@@ -12,9 +12,9 @@ export const useAccountDeletion = user => {
     const {client, queue, session} = useRuntime();
     const [isConfirming, setIsConfirming] = useState(false);
     const request = useRequest({
-        sendRequest: async userId => {
+        sendRequest: async () => {
             await deleteAccount(client);
-            await queue.removeOwner(userId);
+            await queue.removeOwner(user.id);
             await session.signOut();
         },
         onSuccess: () => dispatch(showToast({title: t('settings.deletion.done')}))
@@ -33,7 +33,7 @@ export const useAccountDeletion = user => {
             request.clearResult();
             setIsConfirming(true);
         },
-        confirmDeletion: () => request.send(user.id),
+        confirmDeletion: request.send,
         cancelDeletion: () => setIsConfirming(false)
     };
 };

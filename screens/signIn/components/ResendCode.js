@@ -1,15 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
 import {requestResetCode} from '../../../api/auth';
 import {useApiClient} from '../../../api/client';
 import {useRequest} from '../../../hooks/useRequest';
-import {Button, CaptionText, Notice, Spacing} from '../../components';
+import {showToast} from '../../../reducers';
+import {Button, CaptionText, Spacing} from '../../components';
 import RequestErrorNotice from '../../components/RequestErrorNotice';
 
 const ResendCode = ({email}) => {
     const {t} = useTranslation();
+    const dispatch = useDispatch();
     const client = useApiClient();
-    const request = useRequest({sendRequest: () => requestResetCode(client, {email})});
+    const request = useRequest({
+        sendRequest: () => requestResetCode(client, {email}),
+        onSuccess: () =>
+            dispatch(showToast({title: t('signIn.resent'), message: t('signIn.resentHint')}))
+    });
     return (
         <View style={styles.container}>
             <CaptionText align="center">{t('signIn.resendHint')}</CaptionText>
@@ -17,11 +24,8 @@ const ResendCode = ({email}) => {
                 variant="text"
                 label={t('signIn.resend')}
                 isBusy={request.isPending}
-                onPress={() => request.send()}
+                onPress={request.send}
             />
-            {request.isSuccess && (
-                <Notice tone="neutral" icon="mail-unread-outline" message={t('signIn.resent')} />
-            )}
             <RequestErrorNotice error={request.error} onRetry={request.send} />
         </View>
     );

@@ -21,7 +21,7 @@ const SignInHeading = ({step, reason, email}) => {
 };
 
 const styles = StyleSheet.create({
-    heading: {alignItems: 'center', gap: Spacing.sm},
+    heading: {alignItems: 'center', gap: Spacing.sm, marginBottom: Spacing.xs},
     message: {alignSelf: 'stretch', paddingHorizontal: Spacing.xl}
 });
 

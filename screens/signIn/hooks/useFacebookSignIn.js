@@ -23,7 +23,7 @@ export const useFacebookSignIn = onSignedIn => {
     });
 
     return {
-        startSignIn: () => request.send(),
+        startSignIn: request.send,
         isPending: request.isPending,
         isCancelled: request.data === null,
         error: request.error
