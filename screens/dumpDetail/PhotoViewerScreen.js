@@ -1,4 +1,3 @@
-import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -16,6 +15,7 @@ import {
 import EventCaption from './components/EventCaption';
 import PhotoPage from './components/PhotoPage';
 import PhotoViewerControls from './components/PhotoViewerControls';
+import {usePhotoFailures} from './hooks/usePhotoFailures';
 import {usePhotoViewer} from './hooks/usePhotoViewer';
 
 /** photos is a snapshot from listPhotos, so that a live update cannot shift the pages. */
@@ -25,16 +25,9 @@ const PhotoViewerScreen = ({navigation, route}) => {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const viewer = usePhotoViewer(photos, initialIndex);
-    const [failedIndexes, setFailedIndexes] = useState([]);
-    const [retryCount, setRetryCount] = useState(0);
+    const {hasFailedByIndex, retryCount, recordLoadResult, retryPhotos} = usePhotoFailures();
     const title = t('dumpDetail.viewer.title', {position: viewer.index + 1, total: photos.length});
     useAnnouncement(title);
-
-    const handleError = useCallback(index => setFailedIndexes(indexes => [...indexes, index]), []);
-    const handleRetry = () => {
-        setFailedIndexes([]);
-        setRetryCount(retryCount + 1);
-    };
 
     const mountedIndexes = [viewer.index - 1, viewer.index, viewer.index + 1].filter(
         index => photos[index]
@@ -49,7 +42,7 @@ const PhotoViewerScreen = ({navigation, route}) => {
                             photo={photos[index]}
                             index={index}
                             viewer={viewer}
-                            onError={handleError}
+                            onLoadResult={recordLoadResult}
                         />
                     ))}
                 </View>
@@ -71,11 +64,11 @@ const PhotoViewerScreen = ({navigation, route}) => {
             </View>
             <View
                 style={[styles.bar, styles.bottomBar, {paddingBottom: insets.bottom + Spacing.xs}]}>
-                {failedIndexes.includes(viewer.index) && (
+                {hasFailedByIndex[viewer.index] && (
                     <Notice
                         icon="cloud-offline-outline"
                         message={t('dumpDetail.viewer.loadFailed')}
-                        action={{label: t('common.retry'), onPress: handleRetry}}
+                        action={{label: t('common.retry'), onPress: retryPhotos}}
                     />
                 )}
                 <EventCaption
@@ -83,6 +76,7 @@ const PhotoViewerScreen = ({navigation, route}) => {
                     color="white"
                     align="center"
                     maxFontSizeMultiplier={1.5}
+                    style={styles.caption}
                 />
                 <PhotoViewerControls viewer={viewer} photoCount={photos.length} />
             </View>
@@ -96,7 +90,8 @@ const useStyles = createThemedStyles(colors => ({
     bar: {position: 'absolute', left: 0, right: 0, backgroundColor: colors.scrim},
     topBar: {top: 0, flexDirection: 'row', alignItems: 'center', padding: Spacing.xs},
     title: {flex: 1, marginRight: ControlSize.touchTarget},
-    bottomBar: {bottom: 0, gap: Spacing.sm, padding: Spacing.md}
+    bottomBar: {bottom: 0, gap: Spacing.sm, padding: Spacing.md},
+    caption: {alignItems: 'center'}
 }));
 
 export default PhotoViewerScreen;

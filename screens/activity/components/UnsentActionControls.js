@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
         gap: Spacing.sm,
-        marginTop: -Spacing.sm,
+        marginTop: -Spacing.xs,
         paddingLeft: Spacing.md,
         paddingRight: Spacing.xs,
         paddingBottom: Spacing.sm

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../../hooks';
 import {ConfirmSheet} from '../../components';
@@ -7,19 +6,11 @@ import {useDeleteEventMutation} from '../hooks/useDeleteEventMutation';
 const DeleteEventSheet = ({dump, event, onClose}) => {
     const {t} = useTranslation();
     const {formatError} = useFormatters();
-    const navigation = useNavigation();
     const {mutate, reset, isPending, isSuccess, error} = useDeleteEventMutation(dump);
-    const isOnlyEvent = dump.events.every(({id}) => id === event?.id);
 
     const handleClose = () => {
         reset();
         onClose();
-    };
-    const handleDeleted = () => {
-        handleClose();
-        if (isOnlyEvent) {
-            navigation.goBack();
-        }
     };
 
     return (
@@ -27,14 +18,14 @@ const DeleteEventSheet = ({dump, event, onClose}) => {
             visible={event !== null}
             title={t('dumpDetail.delete.title')}
             message={
-                isOnlyEvent
+                dump.events.length === 1
                     ? t('dumpDetail.delete.onlyEventMessage')
                     : t('dumpDetail.delete.message')
             }
             confirmLabel={t('dumpDetail.delete.confirm')}
             isBusy={isPending || isSuccess}
             error={error && formatError(error.code)}
-            onConfirm={() => mutate(event.id, {onSuccess: handleDeleted})}
+            onConfirm={() => mutate(event.id, {onSuccess: handleClose})}
             onCancel={handleClose}
         />
     );

@@ -44,7 +44,7 @@ const DumpContent = ({dump, isCached, onRetry}) => {
         <DumpActions dump={dump} unsentActions={unsentActions} isFixed={!isLargeText} />
     );
     return (
-        <Screen hasDarkTop>
+        <Screen hasDarkTop style={styles.screen}>
             <DumpHeader
                 title={getDumpTitle(dump)}
                 isOpaque={isPastCarousel}
@@ -80,6 +80,8 @@ const DumpContent = ({dump, isCached, onRetry}) => {
 };
 
 const styles = StyleSheet.create({
+    // Without a stacking context, DumpHeader's zIndex would also lift it above the toast.
+    screen: {isolation: 'isolate'},
     sections: {gap: Spacing.lg, padding: Spacing.lg}
 });
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {useFormatters} from '../../../hooks';
+import {useFormatters, useLocation} from '../../../hooks';
 import {selectLastFix} from '../../../reducers';
 import {formatCoordinates, measureDistance} from '../../../utils/geography';
 import {getDumpTitle} from '../../../utils/getDumpTitle';
@@ -22,6 +22,8 @@ const DumpFacts = ({dump, note}) => {
     const {t} = useTranslation();
     const {formatDistance} = useFormatters();
     const lastFix = useSelector(selectLastFix);
+    // A dump that a link opens at launch has no fix from an earlier screen.
+    useLocation({isEnabled: lastFix === null});
     const locationParts = [
         // Without a place name, the title already gives the coordinates.
         dump.placeName && formatCoordinates(dump),

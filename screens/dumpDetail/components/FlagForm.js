@@ -45,13 +45,13 @@ const FlagForm = ({eventId, onClose}) => {
                 />
             )}
             <Button
-                icon="flag"
-                label={t('dumpDetail.flag.send')}
+                icon={error ? 'refresh' : 'flag'}
+                label={error ? t('common.retry') : t('dumpDetail.flag.send')}
                 disabled={reason === null}
                 isBusy={isPending || isSuccess}
                 onPress={handleSend}
             />
-            <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+            <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
         </>
     );
 };

@@ -5,7 +5,7 @@ import {fitPhoto, IDENTITY_TRANSFORM} from '../zoomTransform';
 import ProgressivePhoto from './ProgressivePhoto';
 
 /** One page of the photo viewer. viewer is the result of usePhotoViewer. */
-const PhotoPage = ({photo, index, viewer, onError}) => {
+const PhotoPage = ({photo, index, viewer, onLoadResult}) => {
     const {frame, pagePosition, transform} = viewer;
     const isCurrent = index === viewer.index;
     const pageStyle = useAnimatedStyle(() => ({
@@ -15,7 +15,14 @@ const PhotoPage = ({photo, index, viewer, onError}) => {
         const {scale, x, y} = isCurrent ? transform.get() : IDENTITY_TRANSFORM;
         return {transform: [{translateX: x}, {translateY: y}, {scale}]};
     });
-    const handleError = useCallback(() => onError(index), [index, onError]);
+    const handleLoad = useCallback(
+        () => onLoadResult({index, hasFailed: false}),
+        [index, onLoadResult]
+    );
+    const handleError = useCallback(
+        () => onLoadResult({index, hasFailed: true}),
+        [index, onLoadResult]
+    );
 
     return (
         <Animated.View style={[styles.page, pageStyle]}>
@@ -23,6 +30,7 @@ const PhotoPage = ({photo, index, viewer, onError}) => {
                 <ProgressivePhoto
                     photo={photo}
                     style={fitPhoto(photo, frame)}
+                    onLoad={handleLoad}
                     onError={handleError}
                 />
             </Animated.View>

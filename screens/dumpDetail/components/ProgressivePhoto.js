@@ -3,7 +3,7 @@ import {useIsOnline, useServices} from '../../../hooks';
 import {Icon, IconSize} from '../../components';
 
 /** A decorative photo. Its thumbnail, which is usually cached, shows until the full size loads. */
-const ProgressivePhoto = ({photo, style, onError}) => {
+const ProgressivePhoto = ({photo, style, onLoad, onError}) => {
     const {config} = useServices();
     const isOnline = useIsOnline();
     return (
@@ -18,6 +18,7 @@ const ProgressivePhoto = ({photo, style, onError}) => {
                 key={isOnline}
                 testID="full-photo"
                 source={{uri: config.apiUrl + photo.url}}
+                onLoad={onLoad}
                 onError={onError}
                 style={StyleSheet.absoluteFill}
             />

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -10,9 +11,11 @@ import {showToast} from '../../../reducers';
 const omitEvent = (dump, eventId) =>
     dump && {...dump, events: dump.events.filter(event => event.id !== eventId)};
 
-export const useDeleteEventMutation = ({id: dumpId, lat, lng}) => {
+/** Deletes an event by its id, and leaves the screen if that removes the dump. */
+export const useDeleteEventMutation = ({id: dumpId, lat, lng, events}) => {
     const {t} = useTranslation();
     const dispatch = useDispatch();
+    const navigation = useNavigation();
     const {client, queryClient, queue} = useRuntime();
     return useMutation({
         mutationFn: async eventId => {
@@ -24,6 +27,9 @@ export const useDeleteEventMutation = ({id: dumpId, lat, lng}) => {
             queryClient.setQueryData([QueryScope.DUMP, dumpId], dump => omitEvent(dump, eventId));
             invalidateDump(queryClient, {dumpId, position: {lat, lng}});
             dispatch(showToast({title: t('dumpDetail.delete.done')}));
+            if (events.every(({id}) => id === eventId) && navigation.isFocused()) {
+                navigation.goBack();
+            }
         }
     });
 };
