@@ -15,17 +15,26 @@ const fetchDump = async (client, dumpId) => {
     return (await client.get(`/dumps/${dumpId}`)).data;
 };
 
+export const isDumpRemoved = ({error}) => error?.code === 'dump_not_found';
+
 export const useDumpQuery = (dumpId, options) => {
     const client = useApiClient();
     return useQuery({
         queryKey: [QueryScope.DUMP, dumpId],
-        queryFn: () => fetchDump(client, dumpId),
+        queryFn: async ({client: queryClient, queryKey}) => {
+            try {
+                return await fetchDump(client, dumpId);
+            } catch (error) {
+                if (isDumpRemoved({error})) {
+                    // A failed query keeps its data, which would bring the dump back when offline.
+                    queryClient.getQueryCache().find({queryKey})?.setState({data: undefined});
+                }
+                throw error;
+            }
+        },
         ...options
     });
 };
-
-/** Check this before dumpQuery.data, which keeps the last response from before the removal. */
-export const isDumpRemoved = dumpQuery => dumpQuery.error?.code === 'dump_not_found';
 
 /**
  * Lists the reported dumps within 30 m, nearest first.

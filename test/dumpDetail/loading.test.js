@@ -69,6 +69,18 @@ it('replaces a cached dump that now answers 404', async () => {
     expect(screen.getByText(REMOVED_TITLE)).toBeOnTheScreen();
 });
 
+it('does not bring a removed dump back from the cache when offline', async () => {
+    const app = createTestApp();
+    const dump = await cacheStaleDump(app);
+    app.server.dumps.pop();
+    await app.restart('DumpDetail', {dumpId: dump.id});
+    await app.setDevice({isAirplaneMode: true});
+
+    await app.restart('DumpDetail', {dumpId: dump.id});
+
+    expect(screen.getByText('Could not load this dump')).toBeOnTheScreen();
+});
+
 it.each(['summary', '3f2a', '../me'])(
     'treats the id %s as removed, without a request',
     async dumpId => {

@@ -8,8 +8,7 @@ import SentEventRow from './SentEventRow';
 const SentActionRow = ({action}) => {
     const {dumpId, eventId, merged} = action.result;
     const dumpQuery = useDumpQuery(dumpId, {subscribed: useIsScreenActive()});
-    const isRemoved = isDumpRemoved(dumpQuery);
-    const dump = isRemoved ? undefined : dumpQuery.data;
+    const dump = dumpQuery.data;
     const {lat, lng, placeName} = dump ?? action.location;
     const event = {
         kind: getEventKind(action),
@@ -19,7 +18,7 @@ const SentActionRow = ({action}) => {
         lat,
         lng,
         placeName,
-        dumpStatus: isRemoved ? 'removed' : dump?.status,
+        dumpStatus: isDumpRemoved(dumpQuery) ? 'removed' : dump?.status,
         thumbnailUrl: dump?.events.find(({id}) => id === eventId)?.photos[0]?.thumbnailUrl
     };
     return <SentEventRow event={event} />;
