@@ -1,39 +1,12 @@
 import {useQueries, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
-import {getParentTile, isWithinTile, listChildTiles, listTiles} from '../utils/tiles';
+import {collectTilePoints} from '../utils/collectTilePoints';
+import {listTiles} from '../utils/tiles';
 import {useApiClient} from './client';
 import {QueryScope} from './queryKeys';
 
-// Each level multiplies the number of cache lookups by 4.
-const MAX_DESCENDANT_DEPTH = 3;
-
 /** @returns {Promise<import('./schema').Tile>} */
 const fetchTile = async (client, {z, x, y}) => (await client.get(`/tiles/${z}/${x}/${y}`)).data;
-
-const getCachedPoints = (queryClient, tile) =>
-    queryClient.getQueryData([QueryScope.TILE, tile])?.points;
-
-const findAncestorPoints = (queryClient, tile) => {
-    if (tile.z === 0) {
-        return undefined;
-    }
-    const parent = getParentTile(tile);
-    return getCachedPoints(queryClient, parent) ?? findAncestorPoints(queryClient, parent);
-};
-
-const listDescendantPoints = (queryClient, tile, depth) =>
-    depth === 0
-        ? []
-        : listChildTiles(tile).flatMap(
-              child =>
-                  getCachedPoints(queryClient, child) ??
-                  listDescendantPoints(queryClient, child, depth - 1)
-          );
-
-/** Substitutes for a tile without data. Every point lies inside it, so none is counted twice. */
-const listFallbackPoints = (queryClient, tile) =>
-    findAncestorPoints(queryClient, tile)?.filter(point => isWithinTile(point, tile)) ??
-    listDescendantPoints(queryClient, tile, MAX_DESCENDANT_DEPTH);
 
 /**
  * Loads the tiles that cover bounds. points keeps its identity while its contents are equal.
@@ -49,10 +22,12 @@ export const useTilesQuery = bounds => {
 
     const combineResults = useCallback(
         results => ({
-            points: tiles.flatMap(
-                (tile, index) =>
-                    results[index]?.data?.points ?? listFallbackPoints(queryClient, tile)
-            ),
+            points: collectTilePoints(tiles, tile => {
+                const data =
+                    results[tiles.indexOf(tile)]?.data ??
+                    queryClient.getQueryData([QueryScope.TILE, tile]);
+                return data?.points;
+            }),
             // A refetch of a tile that is shown without an error does not count as loading.
             isLoading:
                 results.length === 0 ||

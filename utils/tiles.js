@@ -24,6 +24,15 @@ export const isWithinTile = (position, tile) => {
     return x === tile.x && y === tile.y;
 };
 
+export const containsTile = (outer, inner) => {
+    const scale = 2 ** (inner.z - outer.z);
+    return (
+        scale >= 1 &&
+        Math.floor(inner.x / scale) === outer.x &&
+        Math.floor(inner.y / scale) === outer.y
+    );
+};
+
 export const getParentTile = ({z, x, y}) => ({
     z: z - 1,
     x: Math.floor(x / 2),
