@@ -13,7 +13,8 @@
  * @property {string} id
  * @property {object} data A GeoJSON FeatureCollection.
  * @property {{radius: number, maxZoom: number, properties: object}} [cluster]
- * @property {object[]} layers Mapbox Style Specification layers, without `source`.
+ * @property {object[]} layers Mapbox Style Specification layers, without `source`, of type circle,
+ *     fill, line or symbol.
  */
 
 /**

@@ -66,8 +66,8 @@ export const buildDumpLayers = colors => [
             'icon-size': scaleByCount(1),
             'icon-allow-overlap': true,
             'text-field': COUNT_TEXT,
-            // Map text needs a font that Mapbox serves as glyphs.
-            'text-font': ['Montserrat Bold', 'Arial Unicode MS Bold'],
+            // The base map uses this font too, so its glyphs are cached for offline use.
+            'text-font': ['DIN Pro Bold', 'Arial Unicode MS Bold'],
             'text-size': TextSizes.caption.fontSize,
             'text-allow-overlap': true
         },

@@ -1,11 +1,11 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {useIsLargeText, useServices} from '../../../hooks';
 import {selectViewport, setViewport} from '../../../reducers';
-import {Spacing, useTheme} from '../../components';
+import {NARROW_SCREEN_WIDTH, Spacing, useTheme} from '../../components';
 import {MAP_IMAGES, useDumpSource} from '../../components/map';
 import {getMapStatus} from '../getMapStatus';
 import {useMapSources} from '../hooks/useMapSources';
@@ -25,6 +25,7 @@ const DumpMap = () => {
     const {colorScheme} = useTheme();
     const insets = useSafeAreaInsets();
     const isLargeText = useIsLargeText();
+    const isSmallScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
     const dispatch = useDispatch();
     const bounds = useSelector(selectViewport)?.bounds;
     const mapRef = useRef(null);
@@ -34,8 +35,8 @@ const DumpMap = () => {
     const {selection, handleMapPress, clearSelection} = useSelection(mapRef);
     const sources = useMapSources({dumps, fix: userPosition.fix, selection});
     const layout = useUncoveredPin(mapRef, selection?.position);
-    // With large text, the top controls and the card together would cover the whole map.
-    const hasTopControls = !(isLargeText && selection);
+    // With large text or a small screen, the top controls and the card would cover the whole map.
+    const hasTopControls = !selection || !(isLargeText || isSmallScreen);
 
     return (
         <View onLayout={layout.handleMapLayout} style={styles.container}>

@@ -22,8 +22,15 @@ const MapToolbar = () => {
 };
 
 const styles = StyleSheet.create({
-    toolbar: {flexDirection: 'row', gap: Spacing.sm, pointerEvents: 'box-none'},
-    filter: {flex: 1}
+    // Beside long labels, the Export button wraps before the filter's segments do.
+    toolbar: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        gap: Spacing.sm,
+        pointerEvents: 'box-none'
+    },
+    filter: {flexGrow: 1, maxWidth: '100%'}
 });
 
 export default MapToolbar;
