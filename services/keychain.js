@@ -9,10 +9,13 @@ export const createKeychain = () => ({
         return credentials ? credentials.password : null;
     },
     writeSecret: async secret => {
-        await Keychain.setGenericPassword('session', secret, {
+        const result = await Keychain.setGenericPassword('session', secret, {
             service,
             accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
         });
+        if (!result) {
+            throw new Error(`setGenericPassword stored nothing for service ${service}`);
+        }
     },
     clearSecret: async () => {
         await Keychain.resetGenericPassword({service});
