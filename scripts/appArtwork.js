@@ -1,0 +1,62 @@
+/** The launcher icons and launch screens, as SVG elements on a square canvas. */
+
+const CODE_POINTS = require('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json');
+const {displayName} = require('../app.json');
+const {darkColors, lightColors} = require('../screens/components/theme/colors');
+
+// Android 12's splash icon is 288 dp wide, so on the launch screen one unit is one dp.
+const CANVAS_SIZE = 288;
+const CENTER = CANVAS_SIZE / 2;
+
+// The same outline as in screens/components/Pin.js, in a box of 40 x 51.
+const PIN_OUTLINE = 'M20 49C13 39 2 30.5 2 20a18 18 0 0 1 36 0c0 10.5-11 19-18 29Z';
+
+const drawCheck = (color, size) => `
+    <text x="20" y="20" font-family="Icons" font-size="${size}" fill="${color}" text-anchor="middle"
+        dominant-baseline="central">&#${CODE_POINTS['check-bold']};</text>`;
+
+const placePin = (elements, {width, centerY}) => `
+    <g transform="translate(${CENTER} ${centerY}) scale(${width / 40}) translate(-20 -25.5)">
+        ${elements}
+    </g>`;
+
+const drawGradient = (topColor, bottomColor, cornerRadius = 0) => `
+    <linearGradient id="gradient" x2="0" y2="1">
+        <stop stop-color="${topColor}" /><stop offset="1" stop-color="${bottomColor}" />
+    </linearGradient>
+    <rect width="100%" height="100%" rx="${cornerRadius}" fill="url(#gradient)" />`;
+
+const drawIconBackground = cornerRadius =>
+    drawGradient(
+        `color-mix(in srgb, ${lightColors.primary} 55%, ${darkColors.primary})`,
+        lightColors.primary,
+        cornerRadius
+    );
+
+/** The check is cut out, so that the systems can tint the icon. */
+const drawIconForeground = (color, width) =>
+    placePin(
+        `<mask id="check"><rect width="40" height="51" fill="white" />${drawCheck('black', 24)}</mask>
+        <path d="${PIN_OUTLINE}" fill="${color}" stroke="${color}" stroke-width="2"
+            stroke-linejoin="round" mask="url(#check)" />`,
+        // A pin is top-heavy, and looks centred a little below the centre.
+        {width, centerY: CENTER + width / 25}
+    );
+
+/** Matches the layout of screens/app/LaunchScreen.js. */
+const drawLaunchLogo = colors => `
+    ${placePin(
+        `<path d="${PIN_OUTLINE}" fill="${colors.pinCleaned}" stroke="${colors.white}"
+            stroke-width="2.5" stroke-linejoin="round" />${drawCheck(colors.white, 20)}`,
+        {width: 88, centerY: CENTER - 23.5}
+    )}
+    <text x="${CENTER}" y="${CENTER + 64}" font-family="Title" font-size="24"
+        fill="${colors.primary}" text-anchor="middle" dominant-baseline="central">${displayName}</text>`;
+
+module.exports = {
+    CANVAS_SIZE,
+    drawGradient,
+    drawIconBackground,
+    drawIconForeground,
+    drawLaunchLogo
+};
