@@ -37,7 +37,14 @@ const buildBundle = platform => {
 const compileBytecode = bundlePath => {
     const hermesc = require.resolve(`hermes-compiler/hermesc/${HERMESC_BY_HOST[process.platform]}`);
     const bytecodePath = `${bundlePath}.hbc`;
-    execFileSync(hermesc, ['-emit-binary', '-O', '-w', '-output-source-map', `-out=${bytecodePath}`, bundlePath]);
+    execFileSync(hermesc, [
+        '-emit-binary',
+        '-O',
+        '-w',
+        '-output-source-map',
+        `-out=${bytecodePath}`,
+        bundlePath
+    ]);
     return bytecodePath;
 };
 
