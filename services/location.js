@@ -3,6 +3,8 @@ import {Platform} from 'react-native';
 import {PermissionDeniedError} from './errors';
 
 const MAX_FIX_AGE_MS = 10_000;
+const APPROXIMATE_ACCURACY_M = 1_000;
+const MAX_APPROXIMATE_FIX_AGE_MS = 20 * 60_000;
 const LOW_ACCURACY_DELAY_MS = 3_000;
 const FIX_TIMEOUT_MS = 15_000;
 const RESTART_DELAY_MS = 10_000;
@@ -21,10 +23,15 @@ const convertError = ({code, message}) =>
         ? new PermissionDeniedError(message)
         : new Error(`geolocation failed with code ${code}: ${message}`);
 
+// With Precise Location off, iOS recomputes the position only a few times an hour.
+const getMaxAgeMs = ({accuracy}) =>
+    accuracy >= APPROXIMATE_ACCURACY_M ? MAX_APPROXIMATE_FIX_AGE_MS : MAX_FIX_AGE_MS;
+
 // iOS begins with a cached position, and marks an invalid one with a negative accuracy. Android
 // does neither, and its timestamps are satellite time, which a wrong device clock would fail.
 const isFreshPosition = ({coords, timestamp}) =>
-    Platform.OS === 'android' || (coords.accuracy >= 0 && Date.now() - timestamp <= MAX_FIX_AGE_MS);
+    Platform.OS === 'android' ||
+    (coords.accuracy >= 0 && Date.now() - timestamp <= getMaxAgeMs(coords));
 
 const startTracking = ({onFix, onError}) => {
     // Android watches the GPS alone, which is silent indoors and refused under approximate

@@ -123,6 +123,14 @@ describe('on iOS', () => {
         expect(onFix).not.toHaveBeenCalled();
     });
 
+    it('accepts an older position under approximate permission', () => {
+        const {onFix} = startWatch();
+
+        emitPosition({accuracy: 5_000, ageMs: 600_000});
+
+        expect(onFix).toHaveBeenCalledTimes(1);
+    });
+
     it('never calls getCurrentPosition, which would end the watch', () => {
         startWatch();
 
