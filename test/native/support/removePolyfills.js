@@ -1,0 +1,16 @@
+/**
+ * Jest's set-up loads polyfills.js for every test. This undoes that, and removes Node's crypto,
+ * so that index.js must install both itself. Import it first.
+ */
+
+delete Intl.PluralRules;
+delete global.crypto;
+// As on a phone. Without it, the polyfill assumes a browser debugger and uses Math.random.
+global.RN$Bridgeless = true;
+
+// Makes the next import run the polyfills again, instead of finding them in the module cache.
+jest.mock('../../../polyfills', () => {
+    const reactNative = require('react-native');
+    jest.doMock('react-native', () => reactNative);
+    jest.isolateModules(() => jest.requireActual('../../../polyfills'));
+});
