@@ -106,7 +106,7 @@ const writeAndroidColors = ({qualifier, colors}) => {
     );
 };
 
-const main = async () => {
+const writeAssets = async () => {
     COLOR_SCHEMES.forEach(writeAndroidColors);
     const browser = await chromium.launch({executablePath: findChromium()});
     try {
@@ -119,4 +119,4 @@ const main = async () => {
     }
 };
 
-main();
+writeAssets();

@@ -5,8 +5,8 @@
 
 delete Intl.PluralRules;
 delete global.crypto;
-// As on a phone. Without it, the polyfill assumes a browser debugger and uses Math.random.
-global.RN$Bridgeless = true;
+// Without this hook, the polyfill assumes a browser debugger and uses Math.random.
+global.nativeCallSyncHook = jest.fn();
 
 // Makes the next import run the polyfills again, instead of finding them in the module cache.
 jest.mock('../../../polyfills', () => {
