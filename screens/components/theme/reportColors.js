@@ -35,6 +35,7 @@ export const SizePictureColors = {
     yellow: '#f2b92c',
     red: '#e0543f',
     green: '#2fa362',
+    skin: '#e3a877',
     wood: '#c08a52',
     metal: '#aab4c4',
     window: '#d3ecff',

@@ -41,7 +41,11 @@ const ActionForm = ({form, summary, children}) => {
                         isOptional={isPhotoOptional}
                     />
                     {children}
-                    <NoteField {...form.getFieldProps('note')} kind={form.kind} />
+                    <NoteField
+                        {...form.getFieldProps('note')}
+                        ref={form.noteInputRef}
+                        kind={form.kind}
+                    />
                     <AnonymitySwitch {...form.getFieldProps('anonymous')} />
                 </ScrollLayout>
             )}

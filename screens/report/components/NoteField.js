@@ -3,11 +3,12 @@ import {CaptionText, TextField} from '../../components';
 import {MAX_NOTE_LENGTH, measureNoteLength} from '../actionSchemas';
 
 /** Sets no maxLength, which counts UTF-16 code units and would cut pasted text silently. */
-const NoteField = ({kind, value, error, onChange, onLayout}) => {
+const NoteField = ({ref, kind, value, error, onChange, onLayout}) => {
     const {t} = useTranslation();
     const length = measureNoteLength(value);
     return (
         <TextField
+            ref={ref}
             multiline
             label={t('report.note.label')}
             accessory={

@@ -1,6 +1,15 @@
 import {View} from 'react-native';
 import {useIsLargeText} from '../../../hooks';
-import {createThemedStyles, Icon, LabelText, Radius, Spacing, Touchable} from '../../components';
+import {
+    createThemedStyles,
+    Icon,
+    LabelText,
+    Radius,
+    Spacing,
+    Tones,
+    Touchable,
+    useTheme
+} from '../../components';
 
 export const OptionGrid = props => {
     const styles = useStyles();
@@ -8,9 +17,19 @@ export const OptionGrid = props => {
 };
 
 /** A choice in an OptionGrid, with children as its picture. Under large text it is a full row. */
-export const OptionTile = ({role, label, isSelected, columnCount, onPress, children}) => {
+export const OptionTile = ({
+    role,
+    label,
+    tone = 'success',
+    isSelected,
+    columnCount,
+    onPress,
+    children
+}) => {
     const styles = useStyles();
     const isLargeText = useIsLargeText();
+    const {colors} = useTheme();
+    const {color, background} = Tones[tone];
     // With the gaps, one more tile does not fit; flexGrow then shares the remainder equally.
     const flexBasis = `${100 / (columnCount + 1)}%`;
     return (
@@ -22,18 +41,18 @@ export const OptionTile = ({role, label, isSelected, columnCount, onPress, child
             style={[
                 styles.tile,
                 isLargeText ? styles.row : {flexBasis},
-                isSelected && styles.selected
+                isSelected && {backgroundColor: colors[background], borderColor: colors[color]}
             ]}>
             {children}
             <LabelText
-                color={isSelected ? 'primary' : 'textPrimary'}
+                color={isSelected ? color : 'textPrimary'}
                 style={isLargeText ? styles.rowLabel : styles.tileLabel}>
                 {label}
             </LabelText>
             {isSelected && (
                 <Icon
                     name="checkmark-circle"
-                    color="primary"
+                    color={color}
                     style={!isLargeText && styles.cornerMark}
                 />
             )}
@@ -55,7 +74,6 @@ const useStyles = createThemedStyles(colors => ({
         borderRadius: Radius.field
     },
     row: {flexBasis: '100%', flexDirection: 'row', gap: Spacing.md, paddingHorizontal: Spacing.md},
-    selected: {backgroundColor: colors.primaryTint, borderColor: colors.primary},
     tileLabel: {maxWidth: '100%', textAlign: 'center'},
     rowLabel: {flex: 1},
     cornerMark: {position: 'absolute', top: Spacing.xs, right: Spacing.xs}

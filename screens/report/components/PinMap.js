@@ -57,11 +57,6 @@ const PinMap = ({pin, onDrag, style, children}) => {
                 onDrag={onDrag}
                 style={StyleSheet.absoluteFill}
             />
-            <Pin
-                status="reported"
-                width={PIN_WIDTH}
-                style={[styles.pin, !pin && styles.faintPin]}
-            />
             <View style={styles.hintRow}>
                 <View style={styles.hint}>
                     <LabelText maxFontSizeMultiplier={1.3}>
@@ -69,6 +64,11 @@ const PinMap = ({pin, onDrag, style, children}) => {
                     </LabelText>
                 </View>
             </View>
+            <Pin
+                status="reported"
+                width={PIN_WIDTH}
+                style={[styles.pin, !pin && styles.faintPin]}
+            />
             {children}
         </View>
     );

@@ -35,18 +35,22 @@ const Wheel = ({x, radius}) => (
 const PICTURES = {
     handful: (
         <>
-            <Ground radius={15} />
-            <Rect x={38} y={31} width={7} height={12} rx={1.5} fill={Colors.metal} />
-            <Rect x={38} y={33} width={7} height={8} fill={Colors.red} />
-            <Path d="M46 36 48 32 52 33 54 36 52 40H47Z" fill={Colors.yellow} />
-            <Path d="M46 38H54L57 40H60V42H57L54 44H46Q44 41 46 38Z" fill={Colors.blue} />
+            <Ground radius={18} />
+            <Rect x={44} y={23} width={8} height={14} rx={1.5} fill={Colors.metal} />
+            <Rect x={44} y={25} width={8} height={10} fill={Colors.red} />
+            <Path d="M52 33 54 29 58 29 61 32 59 37H53Z" fill={Colors.yellow} />
+            <Path
+                d="M36 35Q40 32 45 34L51 35Q54 36 53 37L63 33Q67 33 65 36L56 42Q52 44 46 43L36 42Z"
+                fill={Colors.skin}
+            />
+            <Rect x={31} y={33} width={6} height={11} rx={1.5} fill={Colors.blue} />
         </>
     ),
     bag: (
         <>
             <Ground radius={21} />
-            <Bag x={48} y={44} scale={1.05} color={Colors.bag} />
-            <Rect x={44.5} y={20.5} width={7} height={2.5} rx={1} fill={Colors.yellow} />
+            <Bag x={48} y={44} scale={1.2} color={Colors.bag} />
+            <Rect x={44} y={17.5} width={8} height={2.5} rx={1} fill={Colors.yellow} />
         </>
     ),
     wheelbarrow: (
@@ -86,7 +90,7 @@ const PICTURES = {
     )
 };
 
-/** The pictures share one scale and ground line, so that each is visibly larger than the last. */
+/** The pictures share one ground line, on which each is larger than the one before. */
 const SizePicture = ({size}) => (
     <View aria-hidden>
         <Svg width={WIDTH} height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

@@ -39,6 +39,7 @@ const WasteTypeField = ({value, error, onChange, onLayout}) => {
                         key={type}
                         role="checkbox"
                         label={t(`dump.type.${type}`)}
+                        tone={type === 'hazardous' ? 'warning' : 'success'}
                         isSelected={value.includes(type)}
                         columnCount={columnCount}
                         onPress={() => onChange(toggleItem(value, type))}>

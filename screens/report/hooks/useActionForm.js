@@ -9,7 +9,7 @@ import {useExclusiveCallback} from '../../../hooks/useExclusiveCallback';
 import {selectUser, showToast} from '../../../reducers';
 import {ACTION_SCHEMAS, INITIAL_VALUES} from '../actionSchemas';
 import {buildActionDraft} from '../buildActionDraft';
-import {useErrorScrolling} from './useErrorScrolling';
+import {useFieldScrolling} from './useFieldScrolling';
 import {usePhotos} from './usePhotos';
 
 const hasUserInput = ({photos, pin, size, types, note}) =>
@@ -30,7 +30,7 @@ export const useActionForm = ({kind, dump, onSaved}) => {
     const {queue} = useRuntime();
     const isOnline = useIsOnline();
     const user = useSelector(selectUser);
-    const {scrollProps, saveFieldLayout, scrollToFirstError} = useErrorScrolling();
+    const {scrollProps, noteInputRef, saveFieldLayout, scrollToTopmostField} = useFieldScrolling();
     const [saveState, setSaveState] = useState('idle');
     const formik = useFormik({
         initialValues: INITIAL_VALUES,
@@ -62,7 +62,7 @@ export const useActionForm = ({kind, dump, onSaved}) => {
 
     const submitForm = useExclusiveCallback(async () => {
         Keyboard.dismiss();
-        scrollToFirstError(await formik.validateForm());
+        scrollToTopmostField(Object.keys(await formik.validateForm()));
         await formik.submitForm();
     });
 
@@ -77,6 +77,7 @@ export const useActionForm = ({kind, dump, onSaved}) => {
         kind,
         photoList,
         scrollProps,
+        noteInputRef,
         discardGuard,
         needsSignIn,
         isBusy: isCompressing || saveState === 'saving',

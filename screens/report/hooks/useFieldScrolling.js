@@ -5,15 +5,19 @@ import {ControlSize, Spacing} from '../../components';
 // A field's layout predates the error message that is about to appear beneath it.
 const ERROR_MESSAGE_HEIGHT = ControlSize.touchTarget;
 
-/** The fields must be direct children of the ScrollLayout that receives scrollProps. */
-export const useErrorScrolling = () => {
+/**
+ * Scrolls invalid fields into view, and the note when the keyboard shrinks the viewport.
+ * The fields must be direct children of the ScrollLayout that receives scrollProps.
+ */
+export const useFieldScrolling = () => {
     const isMotionReduced = useReducedMotion();
     const scrollRef = useRef(null);
+    const noteInputRef = useRef(null);
     const viewportHeightRef = useRef(Infinity);
     const fieldLayoutsRef = useRef({});
 
-    const scrollToFirstError = errors => {
-        const [layout] = Object.keys(errors)
+    const scrollToTopmostField = fieldNames => {
+        const [layout] = fieldNames
             .flatMap(fieldName => fieldLayoutsRef.current[fieldName] ?? [])
             .sort((first, second) => first.y - second.y);
         if (layout) {
@@ -24,16 +28,19 @@ export const useErrorScrolling = () => {
         }
     };
 
+    const handleViewportLayout = event => {
+        viewportHeightRef.current = event.nativeEvent.layout.height;
+        if (noteInputRef.current?.isFocused()) {
+            scrollToTopmostField(['note']);
+        }
+    };
+
     return {
-        scrollProps: {
-            ref: scrollRef,
-            onLayout: event => {
-                viewportHeightRef.current = event.nativeEvent.layout.height;
-            }
-        },
+        scrollProps: {ref: scrollRef, onLayout: handleViewportLayout},
+        noteInputRef,
         saveFieldLayout: (fieldName, event) => {
             fieldLayoutsRef.current[fieldName] = event.nativeEvent.layout;
         },
-        scrollToFirstError
+        scrollToTopmostField
     };
 };
