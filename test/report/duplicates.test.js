@@ -39,7 +39,7 @@ it('checks again after the pin moves', async () => {
 });
 
 it('checks only the last position of a drag', async () => {
-    const app = await launchReportForm({device: {gps: 'searching'}});
+    const app = await launchReportForm({device: {gps: 'failed'}});
 
     await dragPinMap(buildPositionToNorth(50));
     await dragPinMap(buildPositionToNorth(100));

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
-import {advanceTime, navigateTo, pressControl} from '../support/createTestApp';
+import {advanceTime, getRouteName, navigateTo, pressControl} from '../support/createTestApp';
 import {
     buildPositionToNorth,
     dragPinMap,
@@ -18,6 +18,14 @@ describe('GPS', () => {
         await launchReportForm({device: {gps: 'searching'}});
 
         expect(screen.getByText('Finding you…')).toBeOnTheScreen();
+    });
+
+    it('opens the pin picker from the mini-map while it is locating', async () => {
+        await launchReportForm({device: {gps: 'searching'}});
+
+        await pressControl('Tap to place the pin yourself');
+
+        expect(getRouteName()).toBe('PinPicker');
     });
 
     it('requests a permission that has not been decided', async () => {
@@ -130,7 +138,7 @@ describe('a pin placed by hand', () => {
     );
 
     it('stays when a GPS fix arrives', async () => {
-        const app = await launchReportForm({device: {gps: 'searching'}});
+        const app = await launchReportForm({device: {gps: 'failed'}});
         await dragPinMap(OTHER_POSITION);
         await app.setDevice({gps: 'fix'});
 
@@ -150,7 +158,7 @@ describe('a pin placed by hand', () => {
     });
 
     it('does not move the camera during the drag', async () => {
-        await launchReportForm({device: {gps: 'searching'}});
+        await launchReportForm({device: {gps: 'failed'}});
 
         await dragPinMap(OTHER_POSITION);
 

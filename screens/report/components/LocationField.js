@@ -11,7 +11,8 @@ import {
     Notice,
     Pill,
     Radius,
-    Spacing
+    Spacing,
+    Touchable
 } from '../../components';
 import {usePin} from '../hooks/usePin';
 import PinMap from './PinMap';
@@ -38,6 +39,7 @@ const LocationField = ({value: pin, photos, error, onChange, onLayout}) => {
     const {labelKey, ...pillProps} = STATUS_PILLS[status];
     const distance = formatDistance(pin?.accuracyM ?? 0);
     const hasGalleryPhoto = photos.some(photo => photo.source === 'gallery');
+    const tapHint = status === 'locating' ? t('report.location.tapToPlace') : null;
 
     return (
         <Field
@@ -46,7 +48,16 @@ const LocationField = ({value: pin, photos, error, onChange, onLayout}) => {
             error={error}
             onLayout={onLayout}>
             {MapView ? (
-                <PinMap pin={pin} onDrag={dragPin} style={styles.map}>
+                <PinMap pin={pin} hint={tapHint} onDrag={dragPin} style={styles.map}>
+                    {/* Before the first fix the map can span a continent, and a swipe that was
+                        meant to scroll the form would leave the pin far from the dump. */}
+                    {tapHint && (
+                        <Touchable
+                            aria-label={tapHint}
+                            onPress={openPicker}
+                            style={StyleSheet.absoluteFill}
+                        />
+                    )}
                     <IconButton
                         isFloating
                         icon="expand"

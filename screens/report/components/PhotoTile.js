@@ -18,7 +18,7 @@ export const PhotoTile = ({uri, number, size, onRemove}) => {
     const styles = useStyles();
     return (
         <View>
-            <Thumbnail localUri={uri} size={size} />
+            <Thumbnail localUri={uri} size={size} style={styles.thumbnail} />
             <Touchable
                 aria-label={t('report.photos.remove', {number})}
                 onPress={onRemove}
@@ -35,13 +35,15 @@ export const CompressingTile = ({size}) => {
     const {t} = useTranslation();
     const styles = useStyles();
     return (
-        <View style={[styles.compressingTile, {width: size, height: size}]}>
+        <View style={[styles.compressingTile, {width: size, minHeight: size}]}>
             <Spinner aria-label={t('report.photos.compressing')} />
         </View>
     );
 };
 
 const useStyles = createThemedStyles(colors => ({
+    // On a narrow screen, two stacked source buttons are taller than a square photo.
+    thumbnail: {flexGrow: 1},
     removeButton: {
         position: 'absolute',
         top: 0,

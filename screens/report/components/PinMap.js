@@ -31,7 +31,7 @@ const buildInitialCamera = (pin, viewport) => {
 };
 
 /** A draggable map under a fixed centre pin, which is faint while pin is null. */
-const PinMap = ({pin, onDrag, style, children}) => {
+const PinMap = ({pin, hint, onDrag, style, children}) => {
     const {t} = useTranslation();
     const styles = useStyles();
     const {colorScheme} = useTheme();
@@ -39,6 +39,7 @@ const PinMap = ({pin, onDrag, style, children}) => {
     const viewport = useSelector(selectViewport);
     const mapRef = useRef(null);
     const [initialCamera] = useState(() => buildInitialCamera(pin, viewport));
+    const dragHint = pin ? t('report.location.dragToAdjust') : t('report.location.dragToPlace');
 
     useEffect(() => {
         // moveCamera during a drag would interrupt the gesture.
@@ -59,9 +60,7 @@ const PinMap = ({pin, onDrag, style, children}) => {
             />
             <View style={styles.hintRow}>
                 <View style={styles.hint}>
-                    <LabelText maxFontSizeMultiplier={1.3}>
-                        {pin ? t('report.location.dragToAdjust') : t('report.location.dragToPlace')}
-                    </LabelText>
+                    <LabelText maxFontSizeMultiplier={1.3}>{hint ?? dragHint}</LabelText>
                 </View>
             </View>
             <Pin
