@@ -68,7 +68,7 @@ const writeImages = async (browser, scale) => {
     }
 };
 
-const main = async () => {
+const drawMapImages = async () => {
     const browser = await chromium.launch({executablePath: findChromium()});
     try {
         await Promise.all([1, 2, 3].map(scale => writeImages(browser, scale)));
@@ -77,4 +77,4 @@ const main = async () => {
     }
 };
 
-main();
+drawMapImages();

@@ -24,11 +24,6 @@ export const listFeatures = (page, layerId) =>
         });
     }, layerId);
 
-/** Each pin is {dumpId, status, x, y}. */
-export const listPins = page => listFeatures(page, 'pins');
-
-export const listPendingPins = page => listFeatures(page, 'pending-pins');
-
 const waitForFeature = async (page, layerId, properties) => {
     let feature;
     await expect(async () => {
