@@ -116,6 +116,20 @@ describe('hiding an author', () => {
         expect(screen.getByText('By the fence')).toBeOnTheScreen();
     });
 
+    it('is undone in Settings', async () => {
+        const app = createTestApp();
+        const dump = addDumpWithUpdate(app);
+        await app.launch('DumpDetail', {dumpId: dump.id});
+        await chooseEventOption('Still here', /Hide entries by Igor/);
+        await pressControl('Back');
+        await pressControl('Settings', 'tab');
+
+        await pressControl('Show hidden entries');
+        await navigateTo('DumpDetail', {dumpId: dump.id});
+
+        expect(screen.getByText('Rude remark')).toBeOnTheScreen();
+    });
+
     it('applies to other dumps', async () => {
         const app = createTestApp();
         await app.launch('DumpDetail', {dumpId: addDumpWithUpdate(app).id});

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CachedDataNotice, Notice, Spacing} from '../../components';
-import SignInCard from './SignInCard';
+import SignInRow from './SignInRow';
 import TotalsCard from './TotalsCard';
 
 const ActivityHeader = ({activity: {query, isSignedIn, refreshActivity}}) => {
@@ -16,7 +16,7 @@ const ActivityHeader = ({activity: {query, isSignedIn, refreshActivity}}) => {
                     action={{label: t('common.retry'), onPress: refreshActivity}}
                 />
             )}
-            {isSignedIn ? <TotalsCard /> : <SignInCard />}
+            {isSignedIn ? <TotalsCard /> : <SignInRow />}
         </View>
     );
 };

@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Card, ListRow} from '../../components';
 
-const SignInCard = () => {
+// SignInCard is taller, and on a small phone would push the first Retry out of view.
+const SignInRow = () => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     return (
@@ -17,4 +18,4 @@ const SignInCard = () => {
     );
 };
 
-export default SignInCard;
+export default SignInRow;
