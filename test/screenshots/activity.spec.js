@@ -92,7 +92,7 @@ defineState('activity-cached', async fixtures => {
     await openActivity(fixtures, {login: 'demo'});
     await waitForText(fixtures, 'activity.syncState.sent');
     await app.setDevice({isForeground: false, hasServerErrors: true});
-    await page.clock.setFixedTime(Date.now() + HOUR_MS);
+    await page.clock.setSystemTime(Date.now() + HOUR_MS);
     await app.setDevice({isForeground: true});
     await expect(page.getByTestId('activity-list').getByRole('alert')).toBeVisible();
 });

@@ -136,7 +136,7 @@ defineState('dumpDetail-cached', async fixtures => {
     const {page, app, t} = fixtures;
     await openDemoDump(fixtures, 'Willow Lane');
     await app.setDevice({isForeground: false, isAirplaneMode: true});
-    await page.clock.setFixedTime(Date.now() + HOUR_MS);
+    await page.clock.setSystemTime(Date.now() + HOUR_MS);
     await app.setDevice({isForeground: true});
     await expect(app.getByText(t('common.cachedData'))).toBeVisible();
 });
