@@ -1,6 +1,7 @@
 import {hashKey} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsLargeText} from '../../hooks';
 import {ErrorState, IconButton, Screen, ScreenHeader} from '../components';
 import DumpRows from './components/DumpRows';
 import EmptyList from './components/EmptyList';
@@ -12,11 +13,19 @@ import {useDumpList} from './hooks/useDumpList';
 
 const DumpListScreen = ({navigation}) => {
     const {t} = useTranslation();
+    const isLargeText = useIsLargeText();
     const {search, canSortByDistance, listRef, list, summary, error, refetch} = useDumpList();
     const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
+    const hasRows = list?.pages[0].items.length > 0;
+    // Under large text, fixed controls would leave no room for the rows.
+    const areControlsInList = isLargeText && hasRows;
+    const controls = (
+        <ListControls search={search} summary={summary} canSortByDistance={canSortByDistance} />
+    );
+
     const renderContent = () => {
-        if (list?.pages[0].items.length > 0) {
+        if (hasRows) {
             return (
                 <DumpRows
                     // A new search starts at the top.
@@ -24,6 +33,7 @@ const DumpListScreen = ({navigation}) => {
                     listRef={listRef}
                     search={search}
                     list={list}
+                    header={areControlsInList && controls}
                     hasRefetchFailed={error !== null}
                     onRefetch={refetch}
                 />
@@ -54,7 +64,7 @@ const DumpListScreen = ({navigation}) => {
     return (
         <Screen header={header}>
             <LocationWatcher />
-            <ListControls search={search} summary={summary} canSortByDistance={canSortByDistance} />
+            {!areControlsInList && controls}
             {renderContent()}
             <ListFilterSheet
                 visible={isFilterSheetOpen}

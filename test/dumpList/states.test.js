@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {navigationRef} from '../../routes';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
 import {
@@ -115,4 +115,14 @@ it('loads the rows and the count on Retry', async () => {
 
     expect(listRowTitles()).toEqual(['Dump 1']);
     expect(screen.getByText('1 dump in the map area')).toBeOnTheScreen();
+});
+
+it('scrolls the controls with the rows under large text', async () => {
+    const app = createTestApp({fontScale: 2});
+    addNumberedDumps(app.server, 1);
+
+    await launchFromMap(app, 'DumpList');
+
+    const list = within(screen.getByTestId('dump-list'));
+    expect(list.getByRole('radio', {name: 'All'})).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ const selectFilters = async ({app, t}, keys) => {
 };
 
 const closeSheet = async page => {
-    await page.keyboard.press('Escape');
+    await page.getByRole('dialog').getByRole('button').last().click();
     await expect(page.getByRole('dialog')).toBeHidden();
 };
 
@@ -70,7 +70,11 @@ defineState(
     'list-filter-sheet',
     async ({app, page, t}) => {
         await openList({app, page, t});
-        await selectFilters({app, t}, ['dump.type.hazardous', 'dump.size.car']);
+        await selectFilters({app, t}, [
+            'dump.type.hazardous',
+            'dump.type.household',
+            'dump.size.car'
+        ]);
         await waitForRows(page);
     },
     {isMain: true}
@@ -80,7 +84,7 @@ defineState(
     'list-filtered',
     async ({app, page, t}) => {
         await openList({app, page, t});
-        await selectFilters({app, t}, ['dump.type.hazardous', 'dump.size.car']);
+        await selectFilters({app, t}, ['dump.type.hazardous', 'dump.type.metal']);
         await closeSheet(page);
         await waitForRows(page);
     },

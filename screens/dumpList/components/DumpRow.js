@@ -16,7 +16,7 @@ const DumpRow = ({dump}) => {
 };
 
 const styles = StyleSheet.create({
-    card: {marginBottom: Spacing.md}
+    card: {marginHorizontal: Spacing.lg, marginBottom: Spacing.md}
 });
 
 export default memo(DumpRow);

@@ -13,7 +13,7 @@ const getRowKey = dump => dump.id;
 // FlashList's default would leave dumps that a refresh adds hidden above the first row.
 const NO_SCROLL_ANCHORING = {disabled: true};
 
-const DumpRows = ({listRef, search, list, hasRefetchFailed, onRefetch}) => {
+const DumpRows = ({listRef, search, list, header, hasRefetchFailed, onRefetch}) => {
     const {colors} = useTheme();
     const nextPage = useNextPageMutation(search);
     const [isRefreshing, setIsRefreshing] = useState(false);
@@ -61,6 +61,7 @@ const DumpRows = ({listRef, search, list, hasRefetchFailed, onRefetch}) => {
             }
             ListHeaderComponent={
                 <>
+                    {header}
                     {hasRefetchFailed && (
                         <CachedDataNotice onRetry={handleRefresh} style={styles.notice} />
                     )}
@@ -80,8 +81,8 @@ const DumpRows = ({listRef, search, list, hasRefetchFailed, onRefetch}) => {
 };
 
 const styles = StyleSheet.create({
-    content: {paddingHorizontal: Spacing.lg, paddingVertical: Spacing.xxs},
-    notice: {marginBottom: Spacing.md}
+    content: {paddingVertical: Spacing.xxs},
+    notice: {marginHorizontal: Spacing.lg, marginBottom: Spacing.md}
 });
 
 export default DumpRows;

@@ -19,7 +19,7 @@ const NextPageFooter = ({hasFailed, onRetry}) => {
 };
 
 const styles = StyleSheet.create({
-    footer: {marginBottom: Spacing.md}
+    footer: {marginHorizontal: Spacing.lg, marginBottom: Spacing.md}
 });
 
 export default NextPageFooter;
