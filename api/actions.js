@@ -7,7 +7,6 @@ export const uploadPhoto = async (client, {part, token}) => {
     const form = new FormData();
     form.append('file', part);
     const options = {headers: buildAuthorizationHeader(token), timeout: UPLOAD_TIMEOUT_MS};
-    // Without postForm's multipart Content-Type, Android rejects the request before sending it.
     return (await client.postForm('/photos', form, options)).data;
 };
 

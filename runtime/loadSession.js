@@ -40,7 +40,12 @@ export const loadSession = async ({keychain, store, queryClient}) => {
         getToken: () => token,
         getUserId,
         saveSession,
-        saveUser: user => saveSession({token, user}),
+        /** Ignores a user who has signed out while the request was in flight. */
+        saveUser: async user => {
+            if (user.id === getUserId()) {
+                await saveSession({token, user});
+            }
+        },
         signOut: () => endSession(setUser(null)),
         /** Ignores a rejectedToken that has already been replaced. */
         expireToken: async rejectedToken => {

@@ -4,6 +4,7 @@ import {loadStore} from '../store';
 import {loadInstallId} from './loadInstallId';
 import {loadSession} from './loadSession';
 import {refreshSession} from './refreshSession';
+import {startAccountLocaleSync} from './startAccountLocaleSync';
 import {startLiveUpdates} from './startLiveUpdates';
 import {startLocalization} from './startLocalization';
 import {startPushMessages} from './startPushMessages';
@@ -36,6 +37,7 @@ export const startRuntime = async (services, addCleanup) => {
     const context = {services, store, queryClient, client, session, addCleanup};
     const i18n = startLocalization(context);
     const queue = await startQueue({...context, i18n});
+    startAccountLocaleSync({...context, i18n});
     startLiveUpdates(context);
     startPushMessages(context);
     refreshSession(context);

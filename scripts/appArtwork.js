@@ -3,13 +3,11 @@
 const CODE_POINTS = require('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json');
 const {displayName} = require('../app.json');
 const {darkColors, lightColors} = require('../screens/components/theme/colors');
+const {PIN_OUTLINE} = require('../screens/components/theme/pinShape');
 
 // Android 12's splash icon is 288 dp wide, so on the launch screen one unit is one dp.
 const CANVAS_SIZE = 288;
 const CENTER = CANVAS_SIZE / 2;
-
-// The same outline as in screens/components/Pin.js, in a box of 40 x 51.
-const PIN_OUTLINE = 'M20 49C13 39 2 30.5 2 20a18 18 0 0 1 36 0c0 10.5-11 19-18 29Z';
 
 const drawCheck = (color, size) => `
     <text x="20" y="20" font-family="Icons" font-size="${size}" fill="${color}" text-anchor="middle"

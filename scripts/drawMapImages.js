@@ -1,9 +1,10 @@
-/** Writes the map's pins and cluster rings to assets/images/map/: node scripts/drawMapImages.js */
+/** Writes the map's pins and cluster rings to assets/images/map/. */
 
 const fs = require('node:fs');
 const path = require('node:path');
 const {chromium} = require('@playwright/test');
 const {lightColors: colors} = require('../screens/components/theme/colors');
+const {PIN_OUTLINE} = require('../screens/components/theme/pinShape');
 const {STATUS_ICONS} = require('../screens/components/theme/dumpIcons');
 const {findChromium} = require('./findChromium');
 
@@ -15,8 +16,6 @@ const ICON_DIRECTORY = path.join(
 const CODE_POINTS = require(path.join(ICON_DIRECTORY, 'glyphmaps/MaterialDesignIcons.json'));
 const ICON_FONT = fs.readFileSync(path.join(ICON_DIRECTORY, 'fonts/MaterialDesignIcons.ttf'));
 
-// The same outline as in screens/components/Pin.js.
-const PIN_OUTLINE = 'M20 49C13 39 2 30.5 2 20a18 18 0 0 1 36 0c0 10.5-11 19-18 29Z';
 const RING_SEGMENT_COUNT = 8;
 
 const drawPin = (color, icon) => `

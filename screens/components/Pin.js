@@ -1,9 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import Icon from './Icon';
-import {STATUS_ICONS, useTheme} from './theme';
+import {PIN_OUTLINE, STATUS_ICONS, useTheme} from './theme';
 
-const OUTLINE = 'M20 49C13 39 2 30.5 2 20a18 18 0 0 1 36 0c0 10.5-11 19-18 29Z';
 const STATUS_COLORS = {reported: 'pinReported', cleaned: 'pinCleaned'};
 
 export const PIN_ASPECT_RATIO = 40 / 51;
@@ -15,7 +14,7 @@ export const Pin = ({status, width, style}) => {
         <View aria-hidden style={[{width}, style]}>
             <Svg width={width} height={width / PIN_ASPECT_RATIO} viewBox="0 0 40 51">
                 <Path
-                    d={OUTLINE}
+                    d={PIN_OUTLINE}
                     fill={colors[STATUS_COLORS[status]]}
                     stroke={colors.white}
                     strokeWidth={2.5}

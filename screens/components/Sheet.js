@@ -2,8 +2,8 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, View} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import ActionSheet, {useScrollHandlers} from 'react-native-actions-sheet';
+import {GestureHandlerRootView, LegacyScrollView} from 'react-native-gesture-handler';
 import {useSheetLock} from './SheetLock';
 import {createThemedStyles, Radius, Spacing} from './theme';
 import {BodyText, TitleText} from './typography';
@@ -18,6 +18,12 @@ const Sheet = ({visible, ...props}) => {
     const {hasLock, releaseLock} = useSheetLock(isShown);
     return hasLock && <OpenSheet visible={isShown} onHidden={releaseLock} {...props} />;
 };
+
+// ActionSheet's own ScrollView passes simultaneousHandlers, which gesture-handler 3 honours only
+// on LegacyScrollView. Without it, the sheet's pan gesture cancels the scrolling.
+const SheetScrollView = props => (
+    <LegacyScrollView {...useScrollHandlers()} bounces={false} {...props} />
+);
 
 const OpenSheet = ({visible, onClose, onHidden, ...currentContent}) => {
     const {t} = useTranslation();
@@ -79,7 +85,7 @@ const OpenSheet = ({visible, onClose, onHidden, ...currentContent}) => {
                     containerStyle={styles.sheet}
                     indicatorStyle={styles.indicator}
                     onClose={() => setIsHidden(true)}>
-                    <ScrollView
+                    <SheetScrollView
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={styles.content}>
                         {title && (
@@ -89,7 +95,7 @@ const OpenSheet = ({visible, onClose, onHidden, ...currentContent}) => {
                             </View>
                         )}
                         {children}
-                    </ScrollView>
+                    </SheetScrollView>
                 </ActionSheet>
             </GestureHandlerRootView>
         </Modal>

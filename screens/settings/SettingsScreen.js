@@ -8,13 +8,11 @@ import AccountSection from './components/AccountSection';
 import PreferencesSection from './components/PreferencesSection';
 import ProfileCard from './components/ProfileCard';
 import SettingsSection from './components/SettingsSection';
-import {useAccountLocaleSync} from './hooks/useAccountLocaleSync';
 
 const SettingsScreen = ({navigation}) => {
     const {t} = useTranslation();
     const {device} = useServices();
     const user = useSelector(selectUser);
-    useAccountLocaleSync();
 
     return (
         <Screen header={<ScreenHeader title={t('settings.title')} />}>

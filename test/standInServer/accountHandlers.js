@@ -62,6 +62,7 @@ export const accountHandlers = {
     update_account: ({user, body}) => Object.assign(requireUser(user), body),
     delete_account: ({database, user}) => {
         database.users.splice(database.users.indexOf(requireUser(user)), 1);
+        return user;
     },
     list_badges: ({database, user}) => ({items: listBadges(database, user), nextCursor: null}),
     list_activity: ({database, user, paginateItems}) =>

@@ -5,12 +5,12 @@ const buildFormatters = ({language = 'en', units = 'metric'} = {}) =>
     createFormatters({t: createI18n(language).t, language, units});
 
 it.each([
-    [240.4, 'metric', '240 m'],
-    [999.6, 'metric', '1 km'],
-    [1_240, 'metric', '1.2 km'],
-    [1_234_000, 'metric', '1,234 km'],
-    [30, 'imperial', '98 ft'],
-    [1_240, 'imperial', '0.8 mi']
+    [240.4, 'metric', '240\u00a0m'],
+    [999.6, 'metric', '1\u00a0km'],
+    [1_240, 'metric', '1.2\u00a0km'],
+    [1_234_000, 'metric', '1,234\u00a0km'],
+    [30, 'imperial', '98\u00a0ft'],
+    [1_240, 'imperial', '0.8\u00a0mi']
 ])('formats %d m in %s units as %s', (distanceM, units, expected) => {
     expect(buildFormatters({units}).formatDistance(distanceM)).toBe(expected);
 });

@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {object} from 'yup';
+import {updateAccount} from '../../../api/account';
+import {useRuntime} from '../../../hooks';
 import {useRequestForm} from '../../../hooks/useRequestForm';
 import {showToast} from '../../../reducers';
 import {displayNameField} from '../../../utils/accountFields';
 import {Button, Sheet} from '../../components';
 import DisplayNameField from '../../components/DisplayNameField';
 import RequestErrorNotice from '../../components/RequestErrorNotice';
-import {useSaveAccount} from '../hooks/useSaveAccount';
 
 const nameSchema = object({displayName: displayNameField});
 
@@ -15,11 +16,11 @@ const nameSchema = object({displayName: displayNameField});
 const EditNameSheet = ({user, visible, onClose}) => {
     const {t} = useTranslation();
     const dispatch = useDispatch();
-    const saveAccount = useSaveAccount();
+    const {client, session} = useRuntime();
     const form = useRequestForm({
         schema: nameSchema,
         initialValues: {displayName: user.displayName},
-        sendRequest: saveAccount,
+        sendRequest: changes => updateAccount(client, changes).then(session.saveUser),
         onSuccess: () => {
             onClose();
             dispatch(showToast({title: t('settings.profile.saved')}));
