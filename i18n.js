@@ -1,6 +1,10 @@
 import {createInstance} from 'i18next';
-import {resources} from './assets/langs';
+import {translations} from './assets/langs';
 import {DEFAULT_LANGUAGE} from './utils/languages';
+
+const resources = Object.fromEntries(
+    Object.entries(translations).map(([language, translation]) => [language, {translation}])
+);
 
 export const createI18n = language => {
     const i18n = createInstance();

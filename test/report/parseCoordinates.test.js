@@ -1,4 +1,4 @@
-import reportTexts from '../../assets/langs/en/report.json';
+import en from '../../assets/langs/en/translation.json';
 import {parseCoordinates} from '../../utils/parseCoordinates';
 
 const buildExpectedResult = (lat, lng) => ({
@@ -79,5 +79,5 @@ it.each([
     ['https://maps.app.goo.gl/abc%2', 'link']
 ])('rejects %j with the message for "%s"', (text, errorCode) => {
     expect(parseCoordinates(text)).toEqual({errorCode});
-    expect(reportTexts.picker.errors).toHaveProperty(errorCode);
+    expect(en.report.picker.errors).toHaveProperty(errorCode);
 });
