@@ -1,8 +1,8 @@
 export {default as ActivityScreen} from './activity/ActivityScreen';
-export {default as CrashBoundary} from './app/CrashBoundary';
+export {default as CrashBoundary} from './app/components/CrashBoundary';
 export {default as LaunchScreen} from './app/LaunchScreen';
 export {default as BadgesScreen} from './badges/BadgesScreen';
-export {default as NewBadgeSheet} from './badges/NewBadgeSheet';
+export {default as NewBadgeSheet} from './badges/components/NewBadgeSheet';
 export {default as CameraScreen} from './camera/CameraScreen';
 export {default as DumpDetailScreen} from './dumpDetail/DumpDetailScreen';
 export {default as PhotoViewerScreen} from './dumpDetail/PhotoViewerScreen';

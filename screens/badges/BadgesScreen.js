@@ -3,8 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useBadgesQuery} from '../../api/badges';
 import {selectUser} from '../../reducers';
-import {CachedDataNotice, ErrorState, Screen, ScreenHeader, ScrollLayout} from '../components';
-import SignInCard from '../components/SignInCard';
+import {
+    CachedDataNotice,
+    ErrorState,
+    Screen,
+    ScreenHeader,
+    ScrollLayout,
+    SignInCard
+} from '../components';
 import BadgeGrid from './components/BadgeGrid';
 import BadgeSheet from './components/BadgeSheet';
 import BadgesSkeleton from './components/BadgesSkeleton';

@@ -1,8 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSummaryQuery} from '../../api/search';
-import {Field, Screen, ScreenHeader, ScrollLayout, StatusFilter} from '../components';
-import {AreaField, useDumpFilter} from '../components/filters';
+import {
+    AreaField,
+    Field,
+    Screen,
+    ScreenHeader,
+    ScrollLayout,
+    StatusFilter,
+    useDumpFilter
+} from '../components';
 import AreaMap from './components/AreaMap';
 import DateRangeField from './components/DateRangeField';
 import ExportFooter from './components/ExportFooter';

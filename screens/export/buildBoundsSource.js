@@ -1,5 +1,5 @@
 import {unwrapEast} from '../../utils/viewports';
-import {buildFeatureCollection} from '../components/map';
+import {buildFeatureCollection} from '../components';
 
 /** @returns {import('../../services/mapTypes').MapSource} A tinted, outlined rectangle. */
 export const buildBoundsSource = (bounds, color) => {

@@ -1,5 +1,5 @@
 import {MAX_MAP_ZOOM} from '../../utils/viewports';
-import {DUMP_SOURCE_ID} from '../components/map';
+import {DUMP_SOURCE_ID} from '../components';
 
 // After two zoom levels, a tile's grid cell still fits on the screen.
 const CELL_ZOOM_STEP = 2;

@@ -4,13 +4,13 @@ import {useServices} from '../../hooks';
 import {
     Button,
     DiscardSheet,
+    MapUnavailable,
     Screen,
     ScreenHeader,
     ScrollLayout,
     Spacing,
     TextField
 } from '../components';
-import {MapUnavailable} from '../components/map';
 import PinMap from './components/PinMap';
 import {usePinPicker} from './hooks/usePinPicker';
 

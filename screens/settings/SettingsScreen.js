@@ -2,8 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useServices} from '../../hooks';
 import {selectUser} from '../../reducers';
-import {CaptionText, Divider, ListRow, Screen, ScreenHeader, ScrollLayout} from '../components';
-import SignInCard from '../components/SignInCard';
+import {
+    CaptionText,
+    Divider,
+    ListRow,
+    Screen,
+    ScreenHeader,
+    ScrollLayout,
+    SignInCard
+} from '../components';
 import AccountSection from './components/AccountSection';
 import PreferencesSection from './components/PreferencesSection';
 import ProfileCard from './components/ProfileCard';

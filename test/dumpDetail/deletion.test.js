@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {HttpError} from '../standInServer/HttpError';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
 import {storeQueuedAction} from '../support/storeQueuedAction';
-import {chooseEventOption} from './chooseEventOption';
+import {chooseEventOption} from './support';
 
 const askToDeleteOwnCleaning = async app => {
     const dump = app.server.addDump();

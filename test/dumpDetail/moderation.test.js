@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createTestApp, navigateTo, pressControl} from '../support/createTestApp';
-import {chooseEventOption} from './chooseEventOption';
+import {chooseEventOption} from './support';
 
 const AUTHOR = {authorName: 'Igor', authorKey: 'igor-key'};
 

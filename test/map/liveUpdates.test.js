@@ -9,7 +9,7 @@ import {
     listPinStatuses,
     pressFirstPin,
     showViewport
-} from './mapControls';
+} from './support';
 
 const getSocket = app => app.services.transport.openWebSocket.mock.results.at(-1).value;
 

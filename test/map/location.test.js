@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
 import {getFeaturePosition} from '../../screens/components/map';
 import {createTestApp, navigateTo, pressControl} from '../support/createTestApp';
-import {fireMapEvent, getMap, launchMap, listFeatures} from './mapControls';
+import {fireMapEvent, getMap, launchMap, listFeatures} from './support';
 
 const VIENNA_CAMERA = {center: {lat: 48.2, lng: 16.37}, zoom: 12};
 const USER_CAMERA = {center: DEMO_TOWN_CENTER, zoom: 14.5};

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
-import {launchMap} from './mapControls';
+import {launchMap} from './support';
 
 it.each(['Report', 'Export'])('opens %s from its button', async name => {
     await launchMap(createTestApp());

@@ -1,12 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime, createTestApp, pressControl} from '../support/createTestApp';
-import {
-    delayResponses,
-    launchMap,
-    listFeatures,
-    listPinStatuses,
-    showViewport
-} from './mapControls';
+import {delayResponses, launchMap, listFeatures, listPinStatuses, showViewport} from './support';
 
 const EMPTY_HINT = 'No dumps here yet – be the first to report';
 const CACHED_NOTICE = 'Could not refresh. Showing saved data.';

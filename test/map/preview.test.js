@@ -11,7 +11,7 @@ import {
     launchMap,
     listFeatures,
     pressFirstPin
-} from './mapControls';
+} from './support';
 
 const queryCard = () => screen.queryByRole('button', {name: /Willow Lane/});
 

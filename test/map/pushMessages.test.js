@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createTestApp, settleUpdates} from '../support/createTestApp';
-import {launchMap, listPinStatuses, pressFirstPin} from './mapControls';
+import {launchMap, listPinStatuses, pressFirstPin} from './support';
 
 const receivePushMessage = async (app, message) => {
     await act(async () => app.services.push.emitMessage(message));

@@ -3,13 +3,7 @@ import {FAILED_FIELDS} from '../support/buildQueuedAction';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
 import {storeQueuedAction} from '../support/storeQueuedAction';
 import {HttpError} from '../standInServer/HttpError';
-import {
-    delayResponses,
-    launchMap,
-    listFeatures,
-    listPinStatuses,
-    pressFirstPin
-} from './mapControls';
+import {delayResponses, launchMap, listFeatures, listPinStatuses, pressFirstPin} from './support';
 
 const launchWithActions = async (app, ...fieldsList) => {
     for (const fields of fieldsList) {

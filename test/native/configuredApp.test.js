@@ -1,7 +1,7 @@
 import {launchPhoneApp} from './support/launchPhoneApp';
 import {act} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
-import {fillReport, listSentActions} from '../report/reportSteps';
+import {fillReport, listSentActions} from '../report/support';
 import {advanceTime, pressControl} from '../support/createTestApp';
 import {nativeModules} from './support/nativeModules';
 

@@ -13,7 +13,7 @@ import {
     launchReportForm,
     listSentActions,
     submitReport
-} from './reportSteps';
+} from './support';
 
 const closeSignIn = async () => {
     expect(getRouteName()).toBe('SignIn');

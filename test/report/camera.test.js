@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
 import {advanceTime, getRouteName, pressControl} from '../support/createTestApp';
-import {launchReportForm, takePhoto} from './reportSteps';
+import {launchReportForm, takePhoto} from './support';
 
 const CAPTURE_DURATION_MS = 1_000;
 const CAPTURED_URI = 'file:///cache/slow.jpg';

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createTestApp, enterText, pressControl} from '../support/createTestApp';
-import {listSentActions, takePhoto} from './reportSteps';
+import {listSentActions, takePhoto} from './support';
 
 const arrangeForm = (kind, dumpFields) => {
     const app = createTestApp({isSignedIn: true});

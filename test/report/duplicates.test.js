@@ -13,7 +13,7 @@ import {
     listSentActions,
     submitReport,
     takePhoto
-} from './reportSteps';
+} from './support';
 
 const launchNearDumps = async (distancesM, device) => {
     const app = createTestApp({device});

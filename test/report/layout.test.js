@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {ScrollView, TextInput} from 'react-native';
-import {launchReportForm} from './reportSteps';
+import {launchReportForm} from './support';
 
 it('scrolls the focused note into view when the keyboard opens', async () => {
     await launchReportForm();

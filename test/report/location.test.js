@@ -9,7 +9,7 @@ import {
     launchReportForm,
     listSentActions,
     submitReport
-} from './reportSteps';
+} from './support';
 
 const OTHER_POSITION = buildPositionToNorth(100);
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {PermissionDeniedError} from '../../services/errors';
 import {getRouteName, pressControl} from '../support/createTestApp';
-import {launchReportForm, submitReport, takePhoto} from './reportSteps';
+import {launchReportForm, submitReport, takePhoto} from './support';
 
 const COMPRESSED_PHOTO = {uri: 'file:///cache/compressed.jpg', byteCount: 1};
 const BOTH_DENIED = {cameraPermission: 'denied', photoLibraryPermission: 'denied'};

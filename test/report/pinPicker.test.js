@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {enterText, pressControl} from '../support/createTestApp';
-import {dragPinMap, fillReport, getPinMap, launchReportForm, listSentActions} from './reportSteps';
+import {dragPinMap, fillReport, getPinMap, launchReportForm, listSentActions} from './support';
 
 const launchPicker = async device => {
     await launchReportForm({device});

@@ -8,13 +8,7 @@ import {
     pressControl,
     settleUpdates
 } from '../support/createTestApp';
-import {
-    fillReport,
-    launchReportForm,
-    listSentActions,
-    submitReport,
-    takePhoto
-} from './reportSteps';
+import {fillReport, launchReportForm, listSentActions, submitReport, takePhoto} from './support';
 
 describe('Submit', () => {
     it('sends what the user entered', async () => {

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 import {enterText, pressControl} from '../support/createTestApp';
-import {launchReportForm, submitReport, takePhoto} from './reportSteps';
+import {launchReportForm, submitReport, takePhoto} from './support';
 
 it('shows no error before the first Submit', async () => {
     await launchReportForm();

@@ -1,6 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Radius, Skeleton, SkeletonBlock, Spacing} from '../../components';
-import {EVENT_THUMBNAIL_SIZE} from '../../components/EventThumbnail';
+import {
+    Card,
+    EVENT_THUMBNAIL_SIZE,
+    Radius,
+    Skeleton,
+    SkeletonBlock,
+    Spacing
+} from '../../components';
 
 const TITLE_WIDTHS = ['45%', '60%', '40%', '55%', '50%'];
 

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CaptionText} from '../../components';
-import ActionSummary from '../../components/ActionSummary';
+import {ActionSummary, CaptionText} from '../../components';
 import {useEntryCaption} from '../hooks/useEntryCaption';
 import DumpStatusLine from './DumpStatusLine';
 

@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {useSelector} from 'react-redux';
 import {getSyncState} from '../../../queue';
 import {selectUser} from '../../../reducers';
-import UnsentActionSummary from '../../components/UnsentActionSummary';
+import {UnsentActionSummary} from '../../components';
 import {useEntryCaption} from '../hooks/useEntryCaption';
 import UnsentActionControls from './UnsentActionControls';
 

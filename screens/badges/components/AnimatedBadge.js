@@ -8,9 +8,7 @@ import Animated, {
     withTiming
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import BadgeArt from '../../components/BadgeArt';
-import Rays from '../../components/Rays';
-import {BADGE_STYLES} from '../../components/theme/badgeStyles';
+import {BADGE_STYLES, BadgeArt, Rays} from '../../components';
 
 const SHEET_SLIDE_DURATION_MS = 200;
 const RAYS_DURATION_MS = 1_200;

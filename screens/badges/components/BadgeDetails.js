@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {BodyText, SectionTitle, Spacing, TitleText} from '../../components';
-import BadgeArt from '../../components/BadgeArt';
+import {BadgeArt, BodyText, SectionTitle, Spacing, TitleText} from '../../components';
 import AnimatedBadge from './AnimatedBadge';
 
 const ART_HEIGHT_FRACTION = 0.16;

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../../hooks';
 import {
+    BadgeArt,
     CaptionText,
     Card,
     LabelText,
@@ -10,7 +11,6 @@ import {
     TextSizes,
     Touchable
 } from '../../components';
-import BadgeArt from '../../components/BadgeArt';
 import {formatProgress, getProgressFraction} from '../badgeProgress';
 import {useIsSingleColumn} from '../hooks/useIsSingleColumn';
 

@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Card, Radius, Skeleton, SkeletonBlock, Spacing} from '../../components';
-import {BADGE_STYLES} from '../../components/theme/badgeStyles';
+import {BADGE_STYLES, Card, Radius, Skeleton, SkeletonBlock, Spacing} from '../../components';
 import BadgeGrid from './BadgeGrid';
 import {TILE_ART_SIZE} from './BadgeTile';
 

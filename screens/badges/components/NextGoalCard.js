@@ -1,7 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {BodyText, CaptionText, Card, IconCircle, ProgressBar, Spacing} from '../../components';
-import BadgeArt from '../../components/BadgeArt';
+import {
+    BadgeArt,
+    BodyText,
+    CaptionText,
+    Card,
+    IconCircle,
+    ProgressBar,
+    Spacing
+} from '../../components';
 import {countRemaining, findNextBadge, getProgressFraction} from '../badgeProgress';
 
 const ART_SIZE = 64;

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {useServices} from '../../../hooks';
-import {useExclusiveCallback} from '../../../hooks/useExclusiveCallback';
+import {useExclusiveCallback, useServices} from '../../../hooks';
 import {deleteTemporaryFiles} from '../../../utils/deleteTemporaryFiles';
 
 /** Takes one photo and returns it to the route formRouteName, as the parameter capturedUri. */

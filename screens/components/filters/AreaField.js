@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {useMapViewport} from '../../../hooks';
 import {selectFilters, updateFilters} from '../../../reducers';
 import {getCountryName} from '../../../utils/countries';
-import Field from '../Field';
-import SegmentedControl from '../SegmentedControl';
-import PickerButton from './PickerButton';
-import {useMapViewport} from './useDumpFilter';
+import {PickerButton, SegmentedControl} from '../controls';
+import {Field} from '../forms';
 
 /** Chooses the map area or a country. children are shown while the map area is chosen. */
 const AreaField = ({onPickCountry, controlStyle, children}) => {

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
-import Field from '../Field';
+import {Field} from '../forms';
 import {Spacing} from '../theme';
 import FilterChip from './FilterChip';
 

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import Icon from '../Icon';
+import {Touchable} from '../controls';
+import {Icon} from '../graphics';
 import {ControlSize, IconSize, Radius, Spacing, Tones, useTheme} from '../theme';
-import Touchable from '../Touchable';
 import {CaptionText} from '../typography';
 
 const UNSELECTED = {color: 'textPrimary', background: 'surface', border: 'border'};

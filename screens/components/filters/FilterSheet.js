@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectFilters} from '../../../reducers';
-import Button from '../Button';
-import Sheet from '../Sheet';
+import {Button} from '../controls';
+import {Sheet} from '../sheets';
 import ChipField from './ChipField';
 import {listSizeOptions, listTypeOptions} from './filterOptions';
 

@@ -1,5 +1,4 @@
 export {default as ActiveFilters} from './ActiveFilters';
 export {default as AreaField} from './AreaField';
 export {default as FilterSheet} from './FilterSheet';
-export {default as PickerButton} from './PickerButton';
-export * from './useDumpFilter';
+export {default as StatusFilter} from './StatusFilter';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Icon from '../Icon';
+import {Icon} from '../graphics';
 import {createThemedStyles, IconSize, Spacing} from '../theme';
 import {CaptionText} from '../typography';
 

@@ -1,15 +1,2 @@
-import ThemedText from './ThemedText';
-
-export const TitleText = props => (
-    <ThemedText role="heading" size="title" weight="bold" maxFontSizeMultiplier={1.6} {...props} />
-);
-
-export const HeadingText = props => (
-    <ThemedText role="heading" size="heading" weight="semiBold" {...props} />
-);
-
-export const BodyText = props => <ThemedText size="body" {...props} />;
-
-export const CaptionText = props => <ThemedText size="caption" color="textSecondary" {...props} />;
-
-export const LabelText = props => <ThemedText size="label" weight="semiBold" {...props} />;
+export {default as SectionTitle} from './SectionTitle';
+export * from './textVariants';

@@ -6,12 +6,12 @@ import {
     Button,
     createThemedStyles,
     Divider,
+    EventThumbnail,
     ListRow,
     Radius,
     Sheet,
     Spacing
 } from '../../components';
-import {EventThumbnail} from '../../components/EventThumbnail';
 import EventCaption from './EventCaption';
 
 const EventMenuSheet = ({event, onDelete, onFlag, onClose}) => {

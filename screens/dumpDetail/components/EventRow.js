@@ -2,8 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatters} from '../../../hooks';
-import {BodyText, IconButton, Spacing, Touchable} from '../../components';
-import {EventThumbnail} from '../../components/EventThumbnail';
+import {BodyText, EventThumbnail, IconButton, Spacing, Touchable} from '../../components';
 import EventCaption from './EventCaption';
 import PhotoLabel from './PhotoLabel';
 

@@ -2,8 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {CaptionText, SectionTitle, Spacing} from '../../components';
-import CardSegment from '../../components/CardSegment';
+import {CaptionText, CardSegment, SectionTitle, Spacing} from '../../components';
 import EventRow from './EventRow';
 import UnsentEventRow from './UnsentEventRow';
 

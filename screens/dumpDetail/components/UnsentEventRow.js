@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {getSyncState} from '../../../queue';
 import {selectSettings, selectUser} from '../../../reducers';
-import UnsentActionSummary from '../../components/UnsentActionSummary';
+import {UnsentActionSummary} from '../../components';
 
 /** A queued action in the history. It leads to My Activity, which offers Retry and Discard. */
 const UnsentEventRow = ({action}) => {

@@ -3,8 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {clearFilters} from '../../../reducers';
 import {getCountryName} from '../../../utils/countries';
-import {Button, CaptionText, Spacing, StatusFilter} from '../../components';
-import {ActiveFilters} from '../../components/filters';
+import {ActiveFilters, Button, CaptionText, Spacing, StatusFilter} from '../../components';
 import SortToggle from './SortToggle';
 
 // Below this width for the count, the sort toggle wraps onto its own line.

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {createThemedStyles, useSheetLock} from '../../components';
-import {AreaField, FilterSheet} from '../../components/filters';
+import {AreaField, createThemedStyles, FilterSheet, useSheetLock} from '../../components';
 
 const ListFilterSheet = ({visible, summary, onClose}) => {
     const {t} = useTranslation();

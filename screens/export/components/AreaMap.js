@@ -4,8 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../../hooks';
 import {formatBbox} from '../../../utils/geography';
 import {isWithinBounds} from '../../../utils/viewports';
-import {CaptionText, Radius, Spacing, useTheme} from '../../components';
-import {buildDumpSource, MAP_IMAGES, useDumpSource} from '../../components/map';
+import {
+    buildDumpSource,
+    CaptionText,
+    MAP_IMAGES,
+    Radius,
+    Spacing,
+    useDumpSource,
+    useTheme
+} from '../../components';
 import {buildBoundsSource} from '../buildBoundsSource';
 
 const MAP_HEIGHT = 176;

@@ -3,8 +3,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useFormatters, useIsLargeText, useServices} from '../../../hooks';
-import {Field, NARROW_SCREEN_WIDTH, SegmentedControl, Spacing, useTheme} from '../../components';
-import {PickerButton} from '../../components/filters';
+import {
+    Field,
+    NARROW_SCREEN_WIDTH,
+    PickerButton,
+    SegmentedControl,
+    Spacing,
+    useTheme
+} from '../../components';
 import {createDefaultDateRange, setDateBound} from '../dateRange';
 
 const DATE_BOUNDS = ['from', 'to'];

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EXPORT_FORMATS} from '../../../api/exports';
-import {RadioGroup, Sheet} from '../../components';
-import {PickerButton} from '../../components/filters';
+import {PickerButton, RadioGroup, Sheet} from '../../components';
 
 const FORMAT_ICONS = {csv: 'document-text-outline', excel: 'grid-outline', geojson: 'map-outline'};
 

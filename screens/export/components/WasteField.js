@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Spacing} from '../../components';
-import {ActiveFilters, FilterSheet, PickerButton} from '../../components/filters';
+import {ActiveFilters, FilterSheet, PickerButton, Spacing} from '../../components';
 
 const WasteField = ({types, sizes}) => {
     const {t} = useTranslation();

@@ -3,8 +3,7 @@ import {hashKey, useMutation} from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import {useApiClient} from '../../../api/client';
 import {EXPORT_FORMATS, fetchExport} from '../../../api/exports';
-import {useServices} from '../../../hooks';
-import {useExclusiveCallback} from '../../../hooks/useExclusiveCallback';
+import {useExclusiveCallback, useServices} from '../../../hooks';
 
 /**
  * Downloads the file and opens the share sheet. error is null once request has changed.

@@ -1,8 +1,12 @@
 import {useMemo} from 'react';
 import {useQueuedActions} from '../../../hooks';
 import {isUnsent} from '../../../queue';
-import {useTheme} from '../../components';
-import {buildPendingSource, buildSelectionSource, buildUserSource} from '../../components/map';
+import {
+    buildPendingSource,
+    buildSelectionSource,
+    buildUserSource,
+    useTheme
+} from '../../components';
 
 const listPendingPositions = actions =>
     actions

@@ -3,7 +3,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {BackHandler} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectStatusFilter, selectViewport} from '../../../reducers';
-import {getFeaturePosition} from '../../components/map';
+import {getFeaturePosition} from '../../components';
 import {resolveClusterPress} from '../resolveClusterPress';
 
 /** Handles presses on the map. selection is {position, dumpIds} while a preview is open. */

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {Button, Spacing} from '../../components';
-import BadgesIllustration from '../illustrations/BadgesIllustration';
-import MapIllustration from '../illustrations/MapIllustration';
-import ReportIllustration from '../illustrations/ReportIllustration';
+import BadgesIllustration from './illustrations/BadgesIllustration';
+import MapIllustration from './illustrations/MapIllustration';
+import ReportIllustration from './illustrations/ReportIllustration';
 import OnboardingPage from './OnboardingPage';
 import PageDots from './PageDots';
 

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {usePermission} from '../../../hooks';
-import {useRequest} from '../../../hooks/useRequest';
+import {usePermission, useRequest} from '../../../hooks';
 import {updateSettings} from '../../../reducers';
 import {Button, CaptionText, Card, IconCircle, Spacing} from '../../components';
-import LocationIllustration from '../illustrations/LocationIllustration';
+import LocationIllustration from './illustrations/LocationIllustration';
 import OnboardingPage from './OnboardingPage';
 
 // Apple's guidelines allow one neutral button before a system prompt; the user declines there.

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
-import {SizePictureColors as Colors} from '../../components/theme/reportColors';
+import {SizePictureColors as Colors} from '../../components';
 
 const WIDTH = 96;
 const HEIGHT = 46;

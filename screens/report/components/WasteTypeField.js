@@ -10,9 +10,9 @@ import {
     NARROW_SCREEN_WIDTH,
     Radius,
     useTheme,
-    WASTE_TYPE_ICONS
+    WASTE_TYPE_ICONS,
+    WasteTypeColors
 } from '../../components';
-import {WasteTypeColors} from '../../components/theme/reportColors';
 import {OptionGrid, OptionTile} from './OptionTile';
 
 const WasteTypeGlyph = ({type}) => {

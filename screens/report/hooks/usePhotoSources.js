@@ -1,7 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
-import {usePermission, useServices} from '../../../hooks';
-import {useExclusiveCallback} from '../../../hooks/useExclusiveCallback';
+import {useExclusiveCallback, usePermission, useServices} from '../../../hooks';
 import {setPermissionStatus} from '../../../reducers';
 import {PermissionDeniedError} from '../../../services/errors';
 import {useRouteResult} from './useRouteResult';

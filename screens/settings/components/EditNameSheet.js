@@ -2,13 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {object} from 'yup';
 import {updateAccount} from '../../../api/account';
-import {useRuntime} from '../../../hooks';
-import {useRequestForm} from '../../../hooks/useRequestForm';
+import {useRequestForm, useRuntime} from '../../../hooks';
 import {showToast} from '../../../reducers';
 import {displayNameField} from '../../../utils/accountFields';
-import {Button, Sheet} from '../../components';
-import DisplayNameField from '../../components/DisplayNameField';
-import RequestErrorNotice from '../../components/RequestErrorNotice';
+import {Button, DisplayNameField, RequestErrorNotice, Sheet} from '../../components';
 
 const nameSchema = object({displayName: displayNameField});
 

@@ -4,13 +4,13 @@ import {
     BodyText,
     Button,
     ControlSize,
+    EmailField,
     IconCircle,
+    RequestErrorNotice,
     ScrollLayout,
     Spacing,
     TextField
 } from '../../components';
-import EmailField from '../../components/EmailField';
-import RequestErrorNotice from '../../components/RequestErrorNotice';
 
 const SupportForm = ({form}) => {
     const {t} = useTranslation();

@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {deleteAccount} from '../../../api/account';
-import {useRuntime} from '../../../hooks';
-import {useRequest} from '../../../hooks/useRequest';
+import {useRequest, useRuntime} from '../../../hooks';
 import {showToast} from '../../../reducers';
 
 export const useAccountDeletion = user => {

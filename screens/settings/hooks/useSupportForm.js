@@ -2,7 +2,7 @@ import {useSelector} from 'react-redux';
 import {object, string} from 'yup';
 import {useApiClient} from '../../../api/client';
 import {sendSupportMessage} from '../../../api/support';
-import {useRequestForm} from '../../../hooks/useRequestForm';
+import {useRequestForm} from '../../../hooks';
 import {selectUser} from '../../../reducers';
 import {buildLengthTest, optionalEmailField} from '../../../utils/accountFields';
 

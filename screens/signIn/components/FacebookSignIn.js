@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ApiError} from '../../../api/ApiError';
-import {Button, CaptionText, Notice, Spacing} from '../../components';
-import RequestErrorNotice from '../../components/RequestErrorNotice';
+import {Button, CaptionText, Notice, RequestErrorNotice, Spacing} from '../../components';
 import {useFacebookSignIn} from '../hooks/useFacebookSignIn';
 
 const FacebookSignIn = ({disabled, onSignedIn}) => {

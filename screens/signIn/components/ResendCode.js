@@ -3,10 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {requestResetCode} from '../../../api/auth';
 import {useApiClient} from '../../../api/client';
-import {useRequest} from '../../../hooks/useRequest';
+import {useRequest} from '../../../hooks';
 import {showToast} from '../../../reducers';
-import {Button, CaptionText, Spacing} from '../../components';
-import RequestErrorNotice from '../../components/RequestErrorNotice';
+import {Button, CaptionText, RequestErrorNotice, Spacing} from '../../components';
 
 const ResendCode = ({email}) => {
     const {t} = useTranslation();

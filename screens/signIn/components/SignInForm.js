@@ -3,13 +3,13 @@ import {
     Button,
     Card,
     createThemedStyles,
+    DisplayNameField,
+    EmailField,
+    RequestErrorNotice,
     SegmentedControl,
     Spacing,
     TextField
 } from '../../components';
-import DisplayNameField from '../../components/DisplayNameField';
-import EmailField from '../../components/EmailField';
-import RequestErrorNotice from '../../components/RequestErrorNotice';
 import PasswordField from './PasswordField';
 
 const SELECTABLE_STEPS = ['signIn', 'signUp'];

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {signInWithFacebook} from '../../../api/auth';
-import {useRuntime, useServices} from '../../../hooks';
-import {useRequest} from '../../../hooks/useRequest';
+import {useRequest, useRuntime, useServices} from '../../../hooks';
 
 export const useFacebookSignIn = onSignedIn => {
     const {i18n} = useTranslation();

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRuntime} from '../../../hooks';
-import {useRequestForm} from '../../../hooks/useRequestForm';
+import {useRequestForm, useRuntime} from '../../../hooks';
 import {SIGN_IN_STEPS} from '../signInSteps';
 
 const FIELD_BY_ERROR_CODE = {

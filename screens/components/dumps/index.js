@@ -1,0 +1,5 @@
+export {default as ActionSummary} from './ActionSummary';
+export * from './DumpCard';
+export * from './EventThumbnail';
+export {default as StatusPill} from './StatusPill';
+export {default as UnsentActionSummary} from './UnsentActionSummary';

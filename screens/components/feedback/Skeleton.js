@@ -1,0 +1,41 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Animated, {
+    useAnimatedStyle,
+    useSharedValue,
+    withRepeat,
+    withTiming
+} from 'react-native-reanimated';
+import {Radius, useTheme} from '../theme';
+
+/** One grey shape inside a Skeleton. */
+export const SkeletonBlock = ({width, height = 14, radius = Radius.small, style}) => {
+    const {colors} = useTheme();
+    return (
+        <View
+            style={[{width, height, borderRadius: radius, backgroundColor: colors.border}, style]}
+        />
+    );
+};
+
+/** A pulsing placeholder for content that is loading. */
+export const Skeleton = ({style, children}) => {
+    const {t} = useTranslation();
+    const opacity = useSharedValue(1);
+    const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
+
+    useEffect(() => {
+        opacity.set(withRepeat(withTiming(0.55, {duration: 800}), -1, true));
+    }, [opacity]);
+
+    return (
+        <Animated.View
+            accessible
+            role="progressbar"
+            aria-label={t('common.loading')}
+            style={[pulseStyle, style]}>
+            {children}
+        </Animated.View>
+    );
+};

@@ -1,0 +1,13 @@
+import {View} from 'react-native';
+import {createThemedStyles, Spacing} from '../theme';
+
+const Divider = ({style}) => {
+    const styles = useStyles();
+    return <View style={[styles.divider, style]} />;
+};
+
+const useStyles = createThemedStyles(colors => ({
+    divider: {height: 1, marginHorizontal: Spacing.md, backgroundColor: colors.border}
+}));
+
+export default Divider;

@@ -1,0 +1,10 @@
+export {default as BadgeArt} from './BadgeArt';
+export {default as Divider} from './Divider';
+export {default as Icon} from './Icon';
+export {default as IconCircle} from './IconCircle';
+export {default as MintBackground} from './MintBackground';
+export * from './Pin';
+export {default as ProgressBar} from './ProgressBar';
+export {default as Rays} from './Rays';
+export {default as Spinner} from './Spinner';
+export {default as Thumbnail} from './Thumbnail';
