@@ -1,15 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSummaryQuery} from '../../api/search';
-import {
-    AreaField,
-    Field,
-    Screen,
-    ScreenHeader,
-    ScrollLayout,
-    StatusFilter,
-    useDumpFilter
-} from '../components';
+import {useDumpFilter} from '../../hooks';
+import {AreaField, Field, Screen, ScreenHeader, ScrollLayout, StatusFilter} from '../components';
 import AreaMap from './components/AreaMap';
 import DateRangeField from './components/DateRangeField';
 import ExportFooter from './components/ExportFooter';

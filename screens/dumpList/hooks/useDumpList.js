@@ -3,8 +3,8 @@ import {useRef} from 'react';
 import {useStore} from 'react-redux';
 import {useDumpListQuery} from '../../../api/dumpList';
 import {useSummaryQuery} from '../../../api/search';
+import {useDumpFilter, useFocusedSelector, useMapViewport} from '../../../hooks';
 import {selectFilters, selectLastFix} from '../../../reducers';
-import {useDumpFilter, useFocusedSelector, useMapViewport} from '../../components';
 
 // Only the first fix changes the search. Later ones are read from the store at the next load.
 const selectHasFix = state => selectLastFix(state) !== null;
