@@ -1,5 +1,6 @@
 import {v4 as generateUuid} from 'uuid';
 import {createEmitter} from '../utils/createEmitter';
+import {createSerializer} from '../utils/createSerializer';
 import {deleteRecord, readRecords, writeRecord} from './actionRecords';
 import {deleteOrphanedPhotos, deletePhotos, describePhotos} from './photoFiles';
 
@@ -20,16 +21,8 @@ export const loadActionStore = async ({storage, files}) => {
 
     const changes = createEmitter();
     let actions = records.actions.map(resumeAction);
-    let lastOperation = Promise.resolve();
-
     // Storage does not guarantee the order of concurrent writes to one key.
-    const serializeCalls =
-        operation =>
-        (...args) => {
-            const result = lastOperation.then(() => operation(...args));
-            lastOperation = result.catch(() => {});
-            return result;
-        };
+    const serializeCalls = createSerializer();
 
     const setActions = nextActions => {
         actions = nextActions;
@@ -106,6 +99,10 @@ export const loadActionStore = async ({storage, files}) => {
         getActions: () => actions,
         findAction,
         subscribe: changes.subscribe,
+        /** Leaves storage as it is. Later updates find no action, and so write nothing. */
+        unloadActions: () => {
+            actions = [];
+        },
         addAction: serializeCalls(addAction),
         updateAction: serializeCalls(updateAction),
         completeAction: serializeCalls(completeAction),

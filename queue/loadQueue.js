@@ -13,14 +13,16 @@ import {createSender} from './sender';
  * @param {import('axios').AxiosInstance} options.client
  * @param {() => {isOnline: boolean, isForeground: boolean, userId: ?string, token: ?string}}
  *     options.getConditions
- * @param {(result: import('../api/schema').ActionResult) => void} options.onSent
+ * @param {(result: import('../api/schema').ActionResult,
+ *     action: import('./types').QueuedAction) => void} options.onSent
  */
 export const loadQueue = async ({storage, ...senderOptions}) => {
     const actionStore = await loadActionStore({storage, files: senderOptions.files});
     const {sendNextAction, stopSending} = createSender({actionStore, ...senderOptions});
 
     const changeMatchingActions = async (predicate, changeAction) => {
-        await Promise.all(actionStore.getActions().filter(predicate).map(changeAction));
+        // A record that cannot be deleted must not fail an operation that the server has completed.
+        await Promise.allSettled(actionStore.getActions().filter(predicate).map(changeAction));
         sendNextAction();
     };
 
@@ -36,7 +38,12 @@ export const loadQueue = async ({storage, ...senderOptions}) => {
         /** @type {() => import('./types').QueuedAction[]} Sent actions included. */
         getActions: actionStore.getActions,
         subscribe: actionStore.subscribe,
-        stopSending,
+
+        /** Android can recreate the app within one process; the next queue then owns the records. */
+        closeQueue: () => {
+            stopSending();
+            actionStore.unloadActions();
+        },
 
         /**
          * Resolves once the action is stored, without waiting for the network.

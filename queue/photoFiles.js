@@ -13,8 +13,9 @@ export const describePhotos = (localId, draftPhotos) =>
         storageKey: null
     }));
 
+/** Never rejects, so that a full disk cannot prevent the launch. */
 export const deleteOrphanedPhotos = async (files, retainedLocalIds) => {
-    const fileNames = await files.listPhotos();
+    const fileNames = await files.listPhotos().catch(() => []);
     await Promise.allSettled(
         fileNames
             .filter(fileName => !retainedLocalIds.includes(getLocalId(fileName)))

@@ -4,6 +4,9 @@ const BACKOFF_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const MAX_ATTEMPTS = 5;
 const FAILED_RETRY_INTERVAL_MS = 600_000;
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
+const MIN_DELAY_MS = 1_000;
+// The length of the server's longest limit window.
+const MAX_DELAY_MS = 3_600_000;
 
 export const isRateLimited = action => action.lastError === 'limit_reached';
 
@@ -22,7 +25,8 @@ export const planRetry = (action, error, {now, isOnline}) => {
         return {state: 'pending', nextAttemptAt: null};
     }
     if (error.status === 429) {
-        const delayMs = (error.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS) * 1000;
+        const retryAfterMs = (error.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS) * 1000;
+        const delayMs = Math.min(Math.max(retryAfterMs, MIN_DELAY_MS), MAX_DELAY_MS);
         return {state: 'pending', lastError: 'limit_reached', nextAttemptAt: now + delayMs};
     }
     if (error.status === 401 && action.ownerId) {
@@ -36,6 +40,12 @@ export const planRetry = (action, error, {now, isOnline}) => {
     }
     const nextAttemptAt = isRetriedAutomatically(failure) ? now + FAILED_RETRY_INTERVAL_MS : null;
     return {...failure, state: 'failed', nextAttemptAt};
+};
+
+const getRemainingDelayMs = ({nextAttemptAt}, now) => {
+    const delayMs = Math.max(0, (nextAttemptAt ?? now) - now);
+    // A delay above MAX_DELAY_MS means that the device's clock has been set back.
+    return delayMs > MAX_DELAY_MS ? 0 : delayMs;
 };
 
 /**
@@ -57,7 +67,7 @@ export const findNextAttempt = (actions, {now, userId, isForeground}) => {
             continue;
         }
 
-        const delayMs = Math.max(0, (action.nextAttemptAt ?? now) - now);
+        const delayMs = getRemainingDelayMs(action, now);
         if (!nextAttempt || delayMs < nextAttempt.delayMs) {
             nextAttempt = {action, delayMs};
         }

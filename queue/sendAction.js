@@ -24,7 +24,7 @@ const findPlaceName = async (reverseGeocoder, {lat, lng}) => {
     }
 };
 
-// A captive portal or a misconfigured proxy can answer 200 with a page of its own.
+// A misconfigured proxy can answer 200 with no body, or with JSON of its own.
 const requireField = (body, fieldName) => {
     if (!body?.[fieldName]) {
         const message = `response has no ${fieldName}`;
@@ -53,7 +53,7 @@ const buildRequestBody = action => ({
 });
 
 const uploadAndSubmit = async (initialAction, dependencies) => {
-    const {actionStore, client, reverseGeocoder, token} = dependencies;
+    const {actionStore, client, isCancelled, reverseGeocoder, token} = dependencies;
     let action = initialAction;
     const saveProgress = fields => {
         action = {...action, ...fields};
@@ -61,6 +61,9 @@ const uploadAndSubmit = async (initialAction, dependencies) => {
     };
 
     for (const photo of initialAction.photos.filter(({storageKey}) => !storageKey)) {
+        if (isCancelled()) {
+            return null;
+        }
         const uploadedPhoto = await uploadStoredPhoto(photo, dependencies);
         await saveProgress({
             photos: action.photos.map(other => (other === photo ? uploadedPhoto : other))
@@ -70,7 +73,7 @@ const uploadAndSubmit = async (initialAction, dependencies) => {
         const placeName = await findPlaceName(reverseGeocoder, action.location);
         await saveProgress({location: {...action.location, placeName}});
     }
-    if (!actionStore.findAction(action.localId)) {
+    if (isCancelled()) {
         return null;
     }
 
@@ -82,7 +85,8 @@ const uploadAndSubmit = async (initialAction, dependencies) => {
 
 /**
  * @param {import('./types').QueuedAction} action
- * @returns {Promise<?import('../api/schema').ActionResult>} Null if the action was discarded.
+ * @returns {Promise<?import('../api/schema').ActionResult>} Null if the action was discarded, or
+ *     its owner signed out, before it was submitted.
  */
 export const sendAction = async (action, dependencies) => {
     try {

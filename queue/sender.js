@@ -1,4 +1,4 @@
-import {findNextAttempt, planRetry} from './retryPolicy';
+import {findNextAttempt, isOwnerPresent, planRetry} from './retryPolicy';
 import {sendAction} from './sendAction';
 
 /** Sends the store's actions one at a time, when the retry policy permits. */
@@ -8,9 +8,22 @@ export const createSender = ({actionStore, getConditions, onSent, ...dependencie
     let isStopped = false;
 
     const attemptAction = async (action, token) => {
+        const isCancelled = () =>
+            !actionStore.findAction(action.localId) ||
+            !isOwnerPresent(action, getConditions().userId);
+
         await actionStore.updateAction(action.localId, {state: 'sending'});
         try {
-            return await sendAction(action, {...dependencies, actionStore, token});
+            const result = await sendAction(action, {
+                ...dependencies,
+                actionStore,
+                isCancelled,
+                token
+            });
+            if (!result) {
+                await actionStore.updateAction(action.localId, {state: 'pending'});
+            }
+            return result;
         } catch (error) {
             const conditions = {now: Date.now(), ...getConditions()};
             await actionStore.updateAction(action.localId, planRetry(action, error, conditions));
@@ -40,7 +53,7 @@ export const createSender = ({actionStore, getConditions, onSent, ...dependencie
         isSending = false;
         sendNextAction();
         if (result && !isStopped) {
-            onSent(result);
+            onSent(result, action);
         }
     };
 

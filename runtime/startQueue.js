@@ -25,15 +25,18 @@ export const startQueue = async ({
             userId: session.getUserId(),
             token: session.getToken()
         }),
-        onSent: ({dumpId, merged, awardedBadges}) => {
+        onSent: ({dumpId, merged, awardedBadges}, {ownerId}) => {
             const message = merged ? i18n.t('queue.merged') : undefined;
             store.dispatch(showToast({title: i18n.t('queue.sent'), message}));
-            store.dispatch(addNewBadges(awardedBadges));
+            // The owner can sign out while the request is in flight.
+            if (ownerId === session.getUserId()) {
+                store.dispatch(addNewBadges(awardedBadges));
+            }
             invalidateDump(queryClient, {dumpId});
         }
     });
 
-    addCleanup(queue.stopSending);
+    addCleanup(queue.closeQueue);
     addCleanup(onlineManager.subscribe(isOnline => isOnline && queue.sendNow()));
     addCleanup(focusManager.subscribe(isForeground => isForeground && queue.sendNow()));
     addCleanup(subscribeToSelector(store, state => selectUser(state)?.id, queue.sendNow));

@@ -11,7 +11,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
-const createResponseFault = (status, code, headers) => async config => {
+export const createResponseFault = (status, code, headers) => async config => {
     throw createHttpError(config, {status, data: {code, message: code}, headers});
 };
 
@@ -34,6 +34,13 @@ export const Faults = {
         return Faults.networkError(config);
     },
     captivePortal: async config => ({status: 200, data: '<html></html>', headers: {}, config})
+};
+
+/** Use it like one of Faults: the request succeeds after one second. */
+export const delayResponse = async (config, sendRequest) => {
+    const response = await sendRequest(config);
+    await new Promise(resolve => setTimeout(resolve, SECOND_MS));
+    return response;
 };
 
 // After a kill, every call of the old process stays pending, as if that process had ended.
@@ -103,6 +110,13 @@ export const createTestQueue = async ({isOnline = true} = {}) => {
                 onSent: () => {}
             });
             await phone.setDevice({});
+        },
+
+        /** Android recreates its activity, and so the queue, within the running process. */
+        remount: async () => {
+            phone.queue.closeQueue();
+            appProcess = null;
+            await phone.restart();
         },
 
         /** Changes the simulator and notifies the queue, as the runtime does. */

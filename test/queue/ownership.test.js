@@ -1,4 +1,10 @@
-import {advanceTime, createTestQueue} from './createTestQueue';
+import {
+    advanceTime,
+    buildDraftPhotos,
+    createTestQueue,
+    delayResponse,
+    SECOND_MS
+} from './createTestQueue';
 
 const createOfflinePhoneWithUser = async () => {
     const phone = await createTestQueue({isOnline: false});
@@ -59,4 +65,53 @@ it("drops a deleted account's cleaning", async () => {
     await advanceTime();
 
     expect(phone.queue.getActions()).toEqual([]);
+});
+
+it("sends a deleted account's report although its cleaning cannot be deleted", async () => {
+    const {phone, user} = await createOfflinePhoneWithUser();
+    await phone.submitDumpAction('clean', phone.server.addDump());
+    await phone.submitDraft();
+    phone.storage.removeItem = () => Promise.reject(new Error('SQLITE_IOERR'));
+
+    await phone.queue.removeOwner(user.id);
+    await phone.setUser(null);
+    await phone.setDevice({isAirplaneMode: false});
+
+    expect(phone.getStates()).toEqual(['pending', 'sent']);
+});
+
+describe('during an upload', () => {
+    const submitWithInterruption = async interruptUpload => {
+        const phone = await createTestQueue();
+        const user = phone.server.addUser();
+        await phone.setUser(user);
+        phone.failNextRequest('/photos', delayResponse);
+        await phone.submitDraft({photos: buildDraftPhotos(2)});
+        await interruptUpload({phone, user});
+        await advanceTime(SECOND_MS);
+        return phone;
+    };
+
+    it('a sign-out stops the use of the token', async () => {
+        const {server} = await submitWithInterruption(({phone}) => phone.setUser(null));
+
+        expect(server.listRequests()).toHaveLength(1);
+    });
+
+    it('a sign-out returns the report to pending', async () => {
+        const {getStates} = await submitWithInterruption(({phone}) => phone.setUser(null));
+
+        expect(getStates()).toEqual(['pending']);
+    });
+
+    it("the account's deletion makes the report anonymous", async () => {
+        const {server} = await submitWithInterruption(async ({phone, user}) => {
+            await phone.queue.removeOwner(user.id);
+            await phone.setUser(null);
+        });
+
+        expect(server.listRequests('submit_action')).toMatchObject([
+            {token: null, body: {anonymous: true}}
+        ]);
+    });
 });

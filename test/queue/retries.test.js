@@ -1,4 +1,11 @@
-import {advanceTime, createTestQueue, Faults, MINUTE_MS, SECOND_MS} from './createTestQueue';
+import {
+    advanceTime,
+    createResponseFault,
+    createTestQueue,
+    Faults,
+    MINUTE_MS,
+    SECOND_MS
+} from './createTestQueue';
 
 const createPhoneWithFailedAction = async fault => {
     const phone = await createTestQueue();
@@ -106,6 +113,33 @@ it('fails at once when a photo file is missing', async () => {
     await phone.setDevice({isAirplaneMode: false});
 
     expect(phone.queue.getActions()).toMatchObject([{state: 'failed', lastError: 'photo_missing'}]);
+});
+
+it.each(['serverError', 'rateLimit'])(
+    'retries after a %s although the clock is set back by a day',
+    async faultName => {
+        const phone = await createTestQueue();
+        phone.failNextRequest('/actions', Faults[faultName]);
+        await phone.submitDraft();
+
+        jest.setSystemTime(Date.now() - 24 * 60 * MINUTE_MS);
+        await advanceTime(15 * MINUTE_MS);
+
+        expect(phone.getStates()).toEqual(['sent']);
+    }
+);
+
+it.each([
+    ['-1', SECOND_MS],
+    ['86400', 60 * MINUTE_MS]
+])('limits a Retry-After of %s to %d ms', async (retryAfter, expectedDelayMs) => {
+    const phone = await createTestQueue();
+    const fault = createResponseFault(429, 'limit_reached', {'retry-after': retryAfter});
+    phone.failNextRequest('/actions', fault);
+
+    await phone.submitDraft();
+
+    expect(phone.queue.getActions()[0].nextAttemptAt).toBe(Date.now() + expectedDelayMs);
 });
 
 describe('after 20 minutes on a network without internet', () => {

@@ -82,6 +82,15 @@ it("keeps the action when a captive portal's page answers 200", async () => {
     expect(phone.getStates()).toEqual(['pending']);
 });
 
+it('keeps the action when a 200 has no eventId', async () => {
+    const phone = await createTestQueue();
+    phone.failNextRequest('/actions', async config => ({status: 200, data: '{}', config}));
+
+    await phone.submitDraft();
+
+    expect(phone.getStates()).toEqual(['pending']);
+});
+
 it('sends a report after the path of the documents directory has changed', async () => {
     const phone = await createTestQueue({isOnline: false});
     await phone.submitDraft();

@@ -1,4 +1,11 @@
-import {buildDraftPhotos, createTestQueue, Faults} from './createTestQueue';
+import {
+    advanceTime,
+    buildDraftPhotos,
+    createTestQueue,
+    delayResponse,
+    Faults,
+    SECOND_MS
+} from './createTestQueue';
 
 // Phones hold records in this format, so every later version of the app must read it.
 const VERSION_1_RECORD = {
@@ -112,6 +119,34 @@ it("keeps no record of an account's sent report", async () => {
     await phone.submitDraft();
 
     expect(await phone.storage.getAllKeys()).toEqual([]);
+});
+
+describe('an upload that outlasts its stopped queue', () => {
+    it('does not submit a report that the next queue has discarded', async () => {
+        const phone = await createTestQueue();
+        phone.failNextRequest('/photos', delayResponse);
+        const {localId} = await phone.submitDraft();
+        phone.simulator.setState({isAirplaneMode: true});
+        await phone.remount();
+
+        await phone.queue.discardAction(localId);
+        await phone.setDevice({isAirplaneMode: false});
+        await advanceTime(SECOND_MS);
+
+        expect(phone.server.dumps).toEqual([]);
+    });
+
+    it('does not overwrite the record that the next queue has sent', async () => {
+        const phone = await createTestQueue();
+        phone.failNextRequest('/photos', Faults.timeout);
+        await phone.submitDraft();
+        await phone.remount();
+
+        await advanceTime(120 * SECOND_MS);
+        await phone.restart();
+
+        expect(phone.getStates()).toEqual(['sent']);
+    });
 });
 
 describe.each([
