@@ -1,6 +1,6 @@
 import axios from 'axios';
 import {createContext, useContext} from 'react';
-import {convertToApiError} from './ApiError';
+import {ApiError, convertToApiError} from './ApiError';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -8,6 +8,14 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 export const buildAuthorizationHeader = token => ({
     Authorization: token ? `Bearer ${token}` : false
 });
+
+// axios leaves a body that is not JSON as a string. Cached, it would crash the screens that read it.
+const rejectUnparsedBody = response => {
+    if (typeof response.data === 'string' && response.data !== '') {
+        throw new ApiError({status: null, code: 'network', message: 'response body is not JSON'});
+    }
+    return response;
+};
 
 /**
  * Returns an axios instance that rejects with ApiError.
@@ -33,7 +41,7 @@ export const createApiClient = ({apiUrl, httpAdapter, installId, session}) => {
         return request;
     });
 
-    client.interceptors.response.use(null, async error => {
+    client.interceptors.response.use(rejectUnparsedBody, async error => {
         const authorization = error.config?.headers.get('Authorization');
         if (error.response?.status === 401 && authorization) {
             await session.expireToken(authorization.replace('Bearer ', ''));
