@@ -8,6 +8,12 @@ const getReconnectDelay = failureCount =>
     Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS) *
     (1 - Math.random() / 2);
 
+const discardSocket = socket => {
+    // Android ignores close() during the handshake, and the connection then opens after all.
+    Object.assign(socket, {onopen: () => socket.close(), onmessage: null, onclose: null});
+    socket.close();
+};
+
 /**
  * The client of the /live WebSocket, with a heartbeat and reconnection.
  *
@@ -33,8 +39,7 @@ export const createLiveConnection = ({openSocket, onChange, onReconnect}) => {
     const closeSocket = () => {
         clearTimeout(timer);
         if (socket) {
-            Object.assign(socket, {onopen: null, onmessage: null, onclose: null});
-            socket.close();
+            discardSocket(socket);
         }
         socket = null;
         isOpen = false;

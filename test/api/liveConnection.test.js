@@ -70,6 +70,16 @@ it('replaces a socket that does not open within 10 s', () => {
     expect(sockets).toHaveLength(2);
 });
 
+it('closes a socket that opens after it was discarded', () => {
+    const {connection, sockets} = startConnection();
+    connection.setBbox(null);
+    sockets[0].close.mockClear();
+
+    sockets[0].onopen();
+
+    expect(sockets[0].close).toHaveBeenCalled();
+});
+
 it('doubles the reconnect delay up to 60 s', () => {
     const {sockets} = startConnection();
 
