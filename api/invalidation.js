@@ -45,9 +45,9 @@ export const invalidateAllTilesAndDumps = queryClient =>
 
 export const invalidateLists = queryClient => invalidateAfterRequests(queryClient, isListQuery);
 
-/** Erases data that depends on the caller. That includes dumps, whose events carry canDelete. */
+/** True for data that depends on the caller. That includes dumps, whose events carry canDelete. */
+export const isCallerQuery = ({queryKey: [scope]}) =>
+    scope === QueryScope.ACCOUNT || scope === QueryScope.DUMP;
+
 export const resetCallerQueries = queryClient =>
-    queryClient.resetQueries({
-        predicate: ({queryKey: [scope]}) =>
-            scope === QueryScope.ACCOUNT || scope === QueryScope.DUMP
-    });
+    queryClient.resetQueries({predicate: isCallerQuery});

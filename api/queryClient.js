@@ -4,6 +4,7 @@ import {
     persistQueryClientRestore,
     persistQueryClientSubscribe
 } from '@tanstack/react-query-persist-client';
+import {isCallerQuery} from './invalidation';
 import {QueryScope} from './queryKeys';
 
 const STALE_TIME_MS = 60_000;
@@ -30,7 +31,7 @@ export const createQueryClient = () =>
     });
 
 /** Keeps the most recently fetched queries that fit within MAX_CACHE_LENGTH. */
-const serializeCache = cache => {
+const serializeCache = (cache, userId) => {
     const newestFirst = [...cache.clientState.queries].sort(
         (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt
     );
@@ -44,14 +45,31 @@ const serializeCache = cache => {
             remainingLength -= length;
         }
     }
-    return JSON.stringify({...cache, clientState: {mutations: [], queries}});
+    return JSON.stringify({...cache, userId, clientState: {mutations: [], queries}});
+};
+
+const parseCache = (text, userId) => {
+    const cache = JSON.parse(text);
+    // The write that follows a sign-out can fail, or the app can end before it.
+    const queries = cache.clientState.queries.filter(
+        query => cache.userId === userId || !isCallerQuery(query)
+    );
+    for (const {state} of queries) {
+        // After the clock is set back, data would count as fresh until the clock catches up.
+        state.isInvalidated ||= state.dataUpdatedAt > Date.now();
+    }
+    return {...cache, clientState: {mutations: [], queries}};
 };
 
 /** Restores the cache from storage and saves its changes. Resolves with an unsubscribe function. */
-export const persistQueryCache = async (queryClient, storage) => {
+export const persistQueryCache = async (queryClient, storage, getUserId) => {
     const options = {
         queryClient,
-        persister: createAsyncStoragePersister({storage, serialize: serializeCache}),
+        persister: createAsyncStoragePersister({
+            storage,
+            serialize: cache => serializeCache(cache, getUserId()),
+            deserialize: text => parseCache(text, getUserId())
+        }),
         buster: FORMAT_VERSION,
         maxAge: MAX_AGE_MS,
         dehydrateOptions: {

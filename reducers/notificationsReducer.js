@@ -14,6 +14,9 @@ export const notificationsSlice = createSlice({
         addNewBadges: (state, {payload: codes}) => {
             state.newBadgeCodes.push(...codes);
         },
+        clearNewBadges: state => {
+            state.newBadgeCodes = [];
+        },
         dismissNewBadge: state => {
             state.newBadgeCodes.shift();
         }
@@ -24,5 +27,6 @@ export const notificationsSlice = createSlice({
     }
 });
 
-export const {showToast, dismissToast, addNewBadges, dismissNewBadge} = notificationsSlice.actions;
+export const {showToast, dismissToast, addNewBadges, clearNewBadges, dismissNewBadge} =
+    notificationsSlice.actions;
 export const {selectToast, selectNewBadgeCode} = notificationsSlice.selectors;

@@ -1,18 +1,9 @@
 import {resetCallerQueries} from '../api/invalidation';
-import {expireUser, selectUser, setUser} from '../reducers';
+import {clearNewBadges, expireUser, selectUser, setUser} from '../reducers';
 
-// Android cannot decrypt the entry after some system changes; the user then signs in again.
-const readStoredSession = async keychain => {
-    try {
-        return JSON.parse(await keychain.readSecret());
-    } catch {
-        return null;
-    }
-};
-
-/** Restores the session. The keychain holds {token, user}; the store holds only the user. */
-export const loadSession = async ({keychain, store, queryClient}) => {
-    const storedSession = await readStoredSession(keychain);
+/** Restores the session. The store holds only its user, never its token. */
+export const loadSession = async ({sessionStorage, store, queryClient}) => {
+    const storedSession = await sessionStorage.readSession();
     let token = storedSession?.token ?? null;
     store.dispatch(setUser(storedSession?.user ?? null));
 
@@ -20,20 +11,22 @@ export const loadSession = async ({keychain, store, queryClient}) => {
 
     /** @param {import('../api/schema').AuthSession} authSession */
     const saveSession = async authSession => {
-        await keychain.writeSecret(JSON.stringify(authSession));
         const isNewUser = authSession.user.id !== getUserId();
         token = authSession.token;
         store.dispatch(setUser(authSession.user));
         if (isNewUser) {
             resetCallerQueries(queryClient);
         }
+        // Last, so that a sign-out during the write is not undone.
+        await sessionStorage.writeSession(authSession);
     };
 
     const endSession = async storeAction => {
         token = null;
         store.dispatch(storeAction);
+        store.dispatch(clearNewBadges());
         resetCallerQueries(queryClient);
-        await keychain.clearSecret();
+        await sessionStorage.clearSession();
     };
 
     return {

@@ -1,6 +1,7 @@
 import {createApiClient} from '../api/client';
 import {createQueryClient, persistQueryCache} from '../api/queryClient';
 import {loadStore} from '../store';
+import {createSessionStorage} from './createSessionStorage';
 import {loadInstallId} from './loadInstallId';
 import {loadSession} from './loadSession';
 import {refreshSession} from './refreshSession';
@@ -20,13 +21,14 @@ import {trackDeviceState} from './trackDeviceState';
 export const startRuntime = async (services, addCleanup) => {
     const queryClient = createQueryClient();
     addCleanup(() => queryClient.clear());
+    const sessionStorage = createSessionStorage(services);
     const [store, installId] = await Promise.all([
         loadStore(services.storage.settings),
-        loadInstallId(services),
-        persistQueryCache(queryClient, services.storage.cache).then(addCleanup),
+        loadInstallId(services.storage.settings, sessionStorage),
         trackDeviceState(services).then(addCleanup)
     ]);
-    const session = await loadSession({keychain: services.keychain, store, queryClient});
+    const session = await loadSession({sessionStorage, store, queryClient});
+    addCleanup(await persistQueryCache(queryClient, services.storage.cache, session.getUserId));
     const client = createApiClient({
         apiUrl: services.config.apiUrl,
         httpAdapter: services.transport.httpAdapter,

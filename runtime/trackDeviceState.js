@@ -7,8 +7,9 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
  * @param {import('../services/types').Services} services
  */
 export const trackDeviceState = async ({connectivity, lifecycle}) => {
+    // After a failed check, a request is the better test.
     const refreshConnectivity = async () =>
-        onlineManager.setOnline(await connectivity.checkOnline());
+        onlineManager.setOnline(await connectivity.checkOnline().catch(() => true));
 
     focusManager.setFocused(lifecycle.isForeground());
     await refreshConnectivity();

@@ -1,5 +1,6 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
-import {FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE} from 'redux-persist';
+import {PERSIST, persistReducer, persistStore, REHYDRATE} from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {
     deviceSlice,
     filtersSlice,
@@ -10,7 +11,7 @@ import {
     settingsSlice
 } from '../reducers';
 
-// A change to the shape of a persisted slice needs a new version and a migration.
+// A change to an existing field of a persisted slice needs a new version and a migration.
 const FORMAT_VERSION = 1;
 const PERSISTED_SLICES = [filtersSlice, mapSlice, moderationSlice, settingsSlice];
 
@@ -23,10 +24,15 @@ const rootReducer = combineSlices(
 
 /** Resolves with a store whose persisted slices have been read from storage. */
 export const loadStore = async storage => {
+    let persistor;
+    // After a failed read, redux-persist would overwrite the stored state with the defaults.
+    const getItem = key => storage.getItem(key).catch(() => persistor.pause());
     const persistConfig = {
         key: 'root',
         version: FORMAT_VERSION,
-        storage,
+        storage: {getItem, setItem: (key, value) => storage.setItem(key, value)},
+        // A field that is missing from a stored slice keeps its default.
+        stateReconciler: autoMergeLevel2,
         whitelist: PERSISTED_SLICES.map(slice => slice.name),
         // After the default timeout of 5 s, redux-persist overwrites the stored state.
         timeout: 0
@@ -38,11 +44,13 @@ export const loadStore = async storage => {
                 // Immer already freezes the state.
                 immutableCheck: false,
                 serializableCheck: {
-                    ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+                    ignoredActions: [PERSIST, REHYDRATE],
                     warnAfter: Infinity
                 }
             })
     });
-    await new Promise(resolve => persistStore(store, null, resolve));
+    await new Promise(resolve => {
+        persistor = persistStore(store, null, resolve);
+    });
     return store;
 };

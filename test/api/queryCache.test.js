@@ -9,10 +9,10 @@ const restoreAfter = async changeCache => {
     jest.useFakeTimers();
     const storage = createFakeKeyValueStore();
     const [firstClient, restoredClient] = [createQueryClient(), createQueryClient()];
-    await persistQueryCache(firstClient, storage);
+    await persistQueryCache(firstClient, storage, () => null);
     await changeCache(firstClient);
     await jest.advanceTimersByTimeAsync(5_000);
-    await persistQueryCache(restoredClient, storage);
+    await persistQueryCache(restoredClient, storage, () => null);
     return restoredClient;
 };
 
@@ -41,4 +41,14 @@ it('drops the oldest queries from a cache that exceeds the storage limit', async
 
     const dumpIds = restoredClient.getQueriesData({}).map(([queryKey]) => queryKey[1]);
     expect(dumpIds).toEqual(['new', 'middle']);
+});
+
+it('restores data as stale after the clock is set back', async () => {
+    const queryKey = buildDumpKey('a');
+
+    const restoredClient = await restoreAfter(client =>
+        client.setQueryData(queryKey, 'cached', {updatedAt: Date.now() + 3_600_000})
+    );
+
+    expect(restoredClient.getQueryState(queryKey).isInvalidated).toBe(true);
 });

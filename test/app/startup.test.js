@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {rejectCall} from './createTestRuntime';
 
 it('shows the launch screen while storage is being read', async () => {
     const app = createTestApp();
@@ -27,6 +28,31 @@ it('starts with an unreadable query cache', async () => {
     await app.launch();
 
     expect(getRouteName()).toBe('Map');
+});
+
+it.each([
+    ['connectivity', 'checkOnline'],
+    ['files', 'listPhotos'],
+    ['keychain', 'readSecret'],
+    ['keychain', 'writeSecret']
+])('starts although %s.%s rejects', async (serviceName, methodName) => {
+    const app = createTestApp({isSignedIn: true});
+    app.services[serviceName][methodName] = rejectCall;
+
+    await app.launch();
+
+    expect(getRouteName()).toBe('Map');
+});
+
+it('starts although the first install id cannot be stored', async () => {
+    const app = createTestApp();
+    console.error.mockImplementation(() => {});
+    app.services.storage.settings.items.clear();
+    app.services.storage.settings.setItem = rejectCall;
+
+    await app.launch();
+
+    expect(getRouteName()).toBe('Onboarding');
 });
 
 it('starts again from the crash screen after a failed start', async () => {
