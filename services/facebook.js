@@ -1,5 +1,5 @@
 import {Platform} from 'react-native';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 
 const PERMISSIONS = ['public_profile', 'email'];
 
@@ -14,7 +14,7 @@ const requestAccessToken = async ({AccessToken, LoginManager}) => {
 
 // Without tracking consent, iOS allows only Limited Login, which issues an OpenID Connect token.
 const requestIdToken = async ({AuthenticationToken, LoginManager}) => {
-    const nonce = createUuid();
+    const nonce = generateUuid();
     const {isCancelled} = await LoginManager.logInWithPermissions(PERMISSIONS, 'limited', nonce);
     if (isCancelled) {
         return null;

@@ -27,11 +27,13 @@ const convertError = ({code, message}) =>
 const getMaxAgeMs = ({accuracy}) =>
     accuracy >= APPROXIMATE_ACCURACY_M ? MAX_APPROXIMATE_FIX_AGE_MS : MAX_FIX_AGE_MS;
 
-// iOS begins with a cached position, and marks an invalid one with a negative accuracy. Android
-// does neither, and its timestamps are satellite time, which a wrong device clock would fail.
+// A negative accuracy marks an invalid position, and the server refuses it.
+const hasValidAccuracy = ({coords: {accuracy}}) => Number.isFinite(accuracy) && accuracy >= 0;
+
+// iOS begins with a cached position. Android does not, and its timestamps are satellite time,
+// which a wrong device clock would fail.
 const isFreshPosition = ({coords, timestamp}) =>
-    Platform.OS === 'android' ||
-    (coords.accuracy >= 0 && Date.now() - timestamp <= getMaxAgeMs(coords));
+    Platform.OS === 'android' || Date.now() - timestamp <= getMaxAgeMs(coords);
 
 const startTracking = ({onFix, onError}) => {
     // Android watches the GPS alone, which is silent indoors and refused under approximate
@@ -51,7 +53,8 @@ const startTracking = ({onFix, onError}) => {
     const requestLowAccuracyFix = () => {
         if (needsLowAccuracyFix) {
             Geolocation.getCurrentPosition(
-                position => needsLowAccuracyFix && reportFix(position),
+                position =>
+                    needsLowAccuracyFix && hasValidAccuracy(position) && reportFix(position),
                 error => needsLowAccuracyFix && handleLowAccuracyError(error),
                 LOW_ACCURACY_OPTIONS
             );
@@ -65,7 +68,7 @@ const startTracking = ({onFix, onError}) => {
     };
 
     const handleWatchPosition = position => {
-        if (isFreshPosition(position)) {
+        if (hasValidAccuracy(position) && isFreshPosition(position)) {
             needsLowAccuracyFix = false;
             reportFix(position);
         }
