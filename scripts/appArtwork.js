@@ -1,17 +1,15 @@
 /** The launcher icons and launch screens, as SVG elements on a square canvas. */
 
-const CODE_POINTS = require('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json');
 const {displayName} = require('../app.json');
 const {darkColors, lightColors} = require('../screens/components/theme/colors');
 const {PIN_OUTLINE} = require('../screens/components/theme/pinShape');
+const {drawPinIcon} = require('./renderImages');
 
 // Android 12's splash icon is 288 dp wide, so on the launch screen one unit is one dp.
 const CANVAS_SIZE = 288;
 const CENTER = CANVAS_SIZE / 2;
 
-const drawCheck = (color, size) => `
-    <text x="20" y="20" font-family="Icons" font-size="${size}" fill="${color}" text-anchor="middle"
-        dominant-baseline="central">&#${CODE_POINTS['check-bold']};</text>`;
+const drawCheck = (color, size) => drawPinIcon({name: 'check-bold', color, size});
 
 const placePin = (elements, {width, centerY}) => `
     <g transform="translate(${CENTER} ${centerY}) scale(${width / 40}) translate(-20 -25.5)">

@@ -2,7 +2,6 @@
 
 const fs = require('node:fs');
 const path = require('node:path');
-const {chromium} = require('@playwright/test');
 const {darkColors, lightColors} = require('../screens/components/theme/colors');
 const {
     CANVAS_SIZE,
@@ -11,15 +10,11 @@ const {
     drawIconForeground,
     drawLaunchLogo
 } = require('./appArtwork');
-const {findChromium} = require('./findChromium');
+const {renderImages} = require('./renderImages');
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Greenpin/Images.xcassets';
 const ANDROID_DENSITIES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
-const FONT_PATHS = {
-    Icons: 'node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
-    Title: 'assets/fonts/Montserrat-Bold.ttf'
-};
 const COLOR_SCHEMES = [
     {name: 'light', qualifier: '', colors: lightColors},
     {name: 'dark', qualifier: '-night', colors: darkColors}
@@ -77,18 +72,11 @@ const IMAGES = [
     }
 ];
 
-const buildFontFace = ([family, fontPath]) => `@font-face {
-    font-family: ${family};
-    src: url(data:font/ttf;base64,${fs.readFileSync(fontPath, 'base64')});
-}`;
-
-const writeImage = async (page, {filePath, size, svg, isOpaque = false}) => {
-    await page.setViewportSize({width: size, height: size});
-    await page.setContent(`
-        <style>${Object.entries(FONT_PATHS).map(buildFontFace).join('')} body { margin: 0; }</style>
-        <svg viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}" text-rendering="geometricPrecision">${svg}</svg>`);
-    await page.screenshot({path: filePath, omitBackground: !isOpaque});
-};
+const wrapInCanvas = ({size, svg, ...image}) => ({
+    ...image,
+    svg: `<svg width="${size}" height="${size}" viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}"
+        text-rendering="geometricPrecision">${svg}</svg>`
+});
 
 const writeAndroidColors = ({qualifier, colors}) => {
     const filePath = `${ANDROID_RESOURCES}/values${qualifier}/colors.xml`;
@@ -106,17 +94,5 @@ const writeAndroidColors = ({qualifier, colors}) => {
     );
 };
 
-const writeAssets = async () => {
-    COLOR_SCHEMES.forEach(writeAndroidColors);
-    const browser = await chromium.launch({executablePath: findChromium()});
-    try {
-        const page = await browser.newPage();
-        for (const image of IMAGES) {
-            await writeImage(page, image);
-        }
-    } finally {
-        await browser.close();
-    }
-};
-
-writeAssets();
+COLOR_SCHEMES.forEach(writeAndroidColors);
+renderImages(IMAGES.map(wrapInCanvas));
