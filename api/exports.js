@@ -8,7 +8,7 @@ export const EXPORT_FORMATS = {
     geojson: {extension: 'geojson', mimeType: 'application/geo+json'}
 };
 
-// Hermes may lack TextDecoder. Only the error's code is used, and that is ASCII.
+// Hermes has no TextDecoder. Only the error's code is used, and that is ASCII.
 const parseErrorBody = bytes => {
     try {
         return JSON.parse(String.fromCharCode(...new Uint8Array(bytes)));

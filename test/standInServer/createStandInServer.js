@@ -16,6 +16,14 @@ const buildPage = (items, cursor = 0) => {
     return {items: items.slice(Number(cursor), endIndex), nextCursor};
 };
 
+/** As in XMLHttpRequest, responseType applies to an error's body too. */
+const encodeBody = ({status, data}, responseType) => {
+    if (responseType !== 'arraybuffer') {
+        return JSON.stringify(data);
+    }
+    return status < 400 ? data : new TextEncoder().encode(JSON.stringify(data)).buffer;
+};
+
 /**
  * An in-memory API behind an axios adapter. Requests and responses are checked against
  * openapi.json. Set hasServerErrors for 500s, or replace one of handlers, by operationId.
@@ -58,10 +66,10 @@ export const createStandInServer = () => {
 
         const response = await handleRequest(operation, request);
         validateResponse(operation, response);
+        const data = encodeBody(response, config.responseType);
         if (response.status >= 400) {
-            throw createHttpError(config, response);
+            throw createHttpError(config, {...response, data});
         }
-        const data = config.responseType ? response.data : JSON.stringify(response.data);
         return {...response, data, headers: {}, config};
     };
 
