@@ -33,7 +33,7 @@ const servePage = (request, response, next) => {
     return response.setHeader('Content-Type', 'text/html').end(page);
 };
 
-const main = async () => {
+const startPreview = async () => {
     const metro = await Metro.createConnectMiddleware(metroConfig, {watch: true});
     const app = connect().use('/config.json', serveConfig);
     for (const [route, directory] of STATIC_DIRECTORIES) {
@@ -52,7 +52,7 @@ const main = async () => {
     console.log(`Greenpin preview: ${PREVIEW_URL}`);
 };
 
-main().catch(error => {
+startPreview().catch(error => {
     console.error(`Cannot start the preview: ${error.message}`);
     process.exit(1);
 });
