@@ -7,6 +7,7 @@ import {
     Icon,
     IconSize,
     LabelText,
+    MaxFontScale,
     Spacing,
     Touchable
 } from '../screens/components';
@@ -52,7 +53,10 @@ const TabBar = ({state, navigation, insets}) => {
                             size={IconSize.lg}
                             color={color}
                         />
-                        <LabelText color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                        <LabelText
+                            color={color}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={MaxFontScale.tab}>
                             {label}
                         </LabelText>
                     </Touchable>

@@ -1,16 +1,10 @@
 /** Yup schemas of account fields, with the server's limits. Messages are translation keys. */
 
 import {string} from 'yup';
+import {buildLengthTest} from './textLength';
 
 // Yup's email() refuses non-ASCII addresses and accepts a domain without a dot, unlike the server.
 const EMAIL_PATTERN = /^[^@,;]+@[^@,;.]+(\.[^@,;.]+)+$/;
-
-/** The server counts code points, whereas Yup's min() and max() count UTF-16 code units. */
-export const buildLengthTest = ({min = 0, max, message}) => ({
-    name: 'length',
-    message,
-    test: text => !text || ([...text].length >= min && [...text].length <= max)
-});
 
 // Keyboards add a space after a suggestion, and some after each dot.
 export const normalizeEmail = text => text.replace(/\s/g, '').toLowerCase();

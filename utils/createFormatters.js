@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
-import {localizeDate} from './dayjs';
+import {localizeDate, measureAge} from './dayjs';
 
 const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;
+const AGE_UNITS = ['year', 'month', 'week', 'day'];
 
 const roundLongDistance = value => (value < 10 ? Math.round(value * 10) / 10 : Math.round(value));
 
@@ -12,14 +12,13 @@ export const createFormatters = ({t, language, units}) => ({
 
     formatTime: date => localizeDate(date, language).format('LT'),
 
-    /** Counts calendar days: 23:00 yesterday is "yesterday" at 01:00 today. */
     formatRelativeDate: date => {
-        const measureAge = unit => dayjs().startOf('day').diff(dayjs(date).startOf('day'), unit);
-        if (measureAge('day') < 2) {
-            return measureAge('day') === 1 ? t('format.yesterday') : t('format.today');
+        const ageInDays = measureAge(date, 'day');
+        if (ageInDays < 2) {
+            return ageInDays === 1 ? t('format.yesterday') : t('format.today');
         }
-        const unit = ['year', 'month', 'week', 'day'].find(candidate => measureAge(candidate) > 0);
-        return t(`format.ago.${unit}`, {count: measureAge(unit)});
+        const unit = AGE_UNITS.find(candidate => measureAge(date, candidate) > 0);
+        return t(`format.ago.${unit}`, {count: measureAge(date, unit)});
     },
 
     formatDistance: distanceM => {

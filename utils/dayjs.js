@@ -16,3 +16,7 @@ dayjs.extend(localizedFormat);
 /** The app's English is British, whereas dayjs's 'en' locale is American. */
 export const localizeDate = (date, language) =>
     dayjs(date).locale(language === 'en' ? 'en-gb' : language);
+
+/** Counts whole units between calendar days: at 01:00, 23:00 yesterday is 1 day old. */
+export const measureAge = (date, unit) =>
+    dayjs().startOf('day').diff(dayjs(date).startOf('day'), unit);

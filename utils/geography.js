@@ -1,4 +1,6 @@
 const EARTH_RADIUS_M = 6371008.8;
+// Half of the last digit that formatCoordinates shows.
+const ZERO_TOLERANCE_DEGREES = 0.000005;
 
 export const convertToRadians = degrees => (degrees * Math.PI) / 180;
 
@@ -18,3 +20,7 @@ export const formatCoordinates = ({lat, lng}) => `${lat.toFixed(5)}, ${lng.toFix
 /** Formats bounds as the API's bbox parameter. */
 export const formatBbox = ({west, south, east, north}) =>
     [west, south, east, north].map(degrees => degrees.toFixed(6)).join(',');
+
+/** The server rejects (0, 0), which is what a receiver without a fix reports. */
+export const isZeroPosition = ({lat, lng}) =>
+    Math.max(Math.abs(lat), Math.abs(lng)) < ZERO_TOLERANCE_DEGREES;

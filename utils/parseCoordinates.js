@@ -1,12 +1,11 @@
 import {findLinkPosition} from './findLinkPosition';
+import {isZeroPosition} from './geography';
 
 const LINK = /geo:|https?:|\.[a-z]{2,}\//i;
 const AXIS_LABEL = /\b(?:LAT(?:ITUDE)?|LON(?:G|GITUDE)?|LNG|GPS)\b\.?/g;
 const LONGITUDE_LABEL_FIRST = /\b(?:LON|LNG).*\bLAT/;
 const TOKEN = /[NSEW]|[-+]?\d+(?:\.\d+)? ?°?/g;
 const ONLY_SEPARATORS = /^[\s,;:=/|'"()[\]{}]*\.?$/;
-// Half of the last digit that formatCoordinates shows.
-const ZERO_TOLERANCE_DEGREES = 0.000005;
 
 // Token sequences that divide into two angles in one way only; group 1 is the first angle.
 // h is a hemisphere letter, d a number with a degree sign, and n any other number.
@@ -29,10 +28,6 @@ const rejectIf = (condition, code) => {
         throw new CoordinatesError(code);
     }
 };
-
-/** The server rejects (0, 0), which is what a receiver without a fix reports. */
-export const isZeroPosition = ({lat, lng}) =>
-    Math.max(Math.abs(lat), Math.abs(lng)) < ZERO_TOLERANCE_DEGREES;
 
 const normalizeSymbols = text =>
     text

@@ -8,7 +8,8 @@ import {
     createThemedStyles,
     HeadingText,
     IconButton,
-    Notice,
+    MaxFontScale,
+    RetryNotice,
     Screen,
     Spacing
 } from '../components';
@@ -57,7 +58,7 @@ const PhotoViewerScreen = ({navigation, route}) => {
                 <HeadingText
                     color="white"
                     align="center"
-                    maxFontSizeMultiplier={1.5}
+                    maxFontSizeMultiplier={MaxFontScale.bar}
                     style={styles.title}>
                     {title}
                 </HeadingText>
@@ -65,17 +66,16 @@ const PhotoViewerScreen = ({navigation, route}) => {
             <View
                 style={[styles.bar, styles.bottomBar, {paddingBottom: insets.bottom + Spacing.xs}]}>
                 {hasFailedByIndex[viewer.index] && (
-                    <Notice
-                        icon="cloud-offline-outline"
+                    <RetryNotice
                         message={t('dumpDetail.viewer.loadFailed')}
-                        action={{label: t('common.retry'), onPress: retryPhotos}}
+                        onRetry={retryPhotos}
                     />
                 )}
                 <EventCaption
                     event={photos[viewer.index]}
                     color="white"
                     align="center"
-                    maxFontSizeMultiplier={1.5}
+                    maxFontSizeMultiplier={MaxFontScale.bar}
                     style={styles.caption}
                 />
                 <PhotoViewerControls viewer={viewer} photoCount={photos.length} />

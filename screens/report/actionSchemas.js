@@ -1,5 +1,6 @@
 import {array, mixed, object, string} from 'yup';
-import {isZeroPosition} from '../../utils/parseCoordinates';
+import {isZeroPosition} from '../../utils/geography';
+import {buildLengthTest} from '../../utils/textLength';
 import {needsConfirmation} from './pinRules';
 
 export const MAX_PHOTO_COUNT = 3;
@@ -15,15 +16,10 @@ export const INITIAL_VALUES = {
     dismissedDumpIds: []
 };
 
-/** Counts code points after trimming, as the server does; String.length counts an emoji twice. */
-export const measureNoteLength = (note = '') => [...note.trim()].length;
-
 const cleanSchema = object({
-    note: string().test(
-        'length',
-        'report.note.tooLong',
-        note => measureNoteLength(note) <= MAX_NOTE_LENGTH
-    )
+    note: string()
+        .trim()
+        .test(buildLengthTest({max: MAX_NOTE_LENGTH, message: 'report.note.tooLong'}))
 });
 
 const updateSchema = cleanSchema.shape({photos: array().min(1, 'report.photos.required')});

@@ -16,6 +16,8 @@ export const createGpsPin = fix => ({...fix, source: 'gps'});
 
 export const createManualPin = ({lat, lng}, source) => ({lat, lng, accuracyM: null, source});
 
+export const isManualPin = pin => pin?.accuracyM === null;
+
 export const needsConfirmation = pin => pin?.source === 'gps' && pin.accuracyM > MAX_ACCURACY_M;
 
 /** An accurate pin stays where the dump was photographed, so that the user can walk on. */
@@ -31,7 +33,7 @@ export const shouldFollowGps = ({pin, photos}) => {
 };
 
 export const isAwayFromFix = (pin, fix) =>
-    pin.accuracyM === null || measureDistance(pin, fix) > fix.accuracyM;
+    isManualPin(pin) || measureDistance(pin, fix) > fix.accuracyM;
 
 /** @returns {'denied' | 'failed' | 'locating' | 'manual' | 'confirmed' | 'inaccurate' | 'accurate'} */
 export const getPinStatus = ({pin, permissionStatus, hasFailed}) => {

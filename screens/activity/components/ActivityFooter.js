@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Notice, Spacing, Spinner} from '../../components';
+import {RetryNotice, Spacing, Spinner} from '../../components';
 
 const ActivityFooter = ({query}) => {
     const {t} = useTranslation();
@@ -9,10 +9,7 @@ const ActivityFooter = ({query}) => {
         <View style={styles.footer}>
             {isLoading && <Spinner />}
             {!isLoading && query.isFetchNextPageError && (
-                <Notice
-                    message={t('activity.nextPageFailed')}
-                    action={{label: t('common.retry'), onPress: query.fetchNextPage}}
-                />
+                <RetryNotice message={t('activity.nextPageFailed')} onRetry={query.fetchNextPage} />
             )}
         </View>
     );

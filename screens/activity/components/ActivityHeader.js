@@ -1,22 +1,26 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {CachedDataNotice, Notice, Spacing} from '../../components';
-import SignInRow from './SignInRow';
+import {CachedDataNotice, RetryNotice, SignInCard, Spacing} from '../../components';
 import TotalsCard from './TotalsCard';
 
-const ActivityHeader = ({activity: {query, isSignedIn, refreshActivity}}) => {
+const ActivityHeader = ({activity: {query, isSignedIn, startRefresh}}) => {
     const {t} = useTranslation();
     return (
         <View style={styles.header}>
-            {query.isRefetchError && <CachedDataNotice onRetry={refreshActivity} />}
+            {query.isRefetchError && <CachedDataNotice onRetry={startRefresh} />}
             {query.isLoadingError && (
-                <Notice
-                    icon="cloud-offline-outline"
-                    message={t('activity.historyFailed')}
-                    action={{label: t('common.retry'), onPress: refreshActivity}}
+                <RetryNotice message={t('activity.historyFailed')} onRetry={startRefresh} />
+            )}
+            {isSignedIn ? (
+                <TotalsCard />
+            ) : (
+                <SignInCard
+                    isCompact
+                    icon="person-circle-outline"
+                    title={t('activity.signedOut.title')}
+                    message={t('activity.signedOut.message')}
                 />
             )}
-            {isSignedIn ? <TotalsCard /> : <SignInRow />}
         </View>
     );
 };

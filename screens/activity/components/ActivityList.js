@@ -1,8 +1,7 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useRef} from 'react';
-import {RefreshControl} from 'react-native';
-import {CardSegment, useTheme} from '../../components';
+import {CardSegment, ThemedRefreshControl} from '../../components';
 import ActivityFooter from './ActivityFooter';
 import ActivityHeader from './ActivityHeader';
 import DayTitle from './DayTitle';
@@ -12,7 +11,6 @@ import UnsentActionRow from './UnsentActionRow';
 
 /** activity is the result of useActivity. */
 const ActivityList = ({activity, onDiscard}) => {
-    const {colors} = useTheme();
     const listRef = useRef(null);
     useScrollToTop(listRef);
     const {query} = activity;
@@ -50,12 +48,9 @@ const ActivityList = ({activity, onDiscard}) => {
             ListHeaderComponent={<ActivityHeader activity={activity} />}
             ListFooterComponent={<ActivityFooter query={query} />}
             refreshControl={
-                <RefreshControl
+                <ThemedRefreshControl
                     refreshing={activity.isRefreshing}
-                    onRefresh={activity.refreshActivity}
-                    colors={[colors.primary]}
-                    tintColor={colors.primary}
-                    progressBackgroundColor={colors.surface}
+                    onRefresh={activity.startRefresh}
                 />
             }
         />

@@ -1,6 +1,5 @@
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {useQueuedActions, useRuntime} from '../../../hooks';
+import {useQueuedActions, useRequest, useRuntime} from '../../../hooks';
 import {isUnsent} from '../../../queue';
 import {ConfirmSheet} from '../../components';
 
@@ -9,12 +8,10 @@ const DiscardActionSheet = ({localId, onClose}) => {
     const {t} = useTranslation();
     const {queue} = useRuntime();
     const actions = useQueuedActions();
-    const {mutate, reset, isPending, isError} = useMutation({
-        mutationFn: () => queue.discardAction(localId)
-    });
+    const request = useRequest({sendRequest: () => queue.discardAction(localId)});
 
     const handleCancel = () => {
-        reset();
+        request.clearResult();
         onClose();
     };
 
@@ -25,9 +22,9 @@ const DiscardActionSheet = ({localId, onClose}) => {
             message={t('activity.discard.message')}
             confirmLabel={t('activity.discard.confirm')}
             cancelLabel={t('activity.discard.cancel')}
-            isBusy={isPending}
-            error={isError && t('activity.discard.failed')}
-            onConfirm={mutate}
+            isBusy={request.isPending}
+            error={request.error && t('activity.discard.failed')}
+            onConfirm={request.send}
             onCancel={handleCancel}
         />
     );

@@ -1,9 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useActivityQuery} from '../../../api/activity';
 import {QueryScope} from '../../../api/queryKeys';
-import {useIsScreenActive, useQueuedActions} from '../../../hooks';
+import {useIsScreenActive, usePullToRefresh, useQueuedActions} from '../../../hooks';
 import {selectUser} from '../../../reducers';
 import {buildActivityRows} from '../buildActivityRows';
 
@@ -16,22 +15,18 @@ export const useActivity = () => {
     const actions = useQueuedActions();
     // A tab stays mounted. Unsubscribed, it fetches nothing, and refetches stale data on return.
     const query = useActivityQuery(userId, {subscribed: useIsScreenActive()});
-    const [isRefreshing, setIsRefreshing] = useState(false);
-    const {data: accountEvents = [], hasNextPage} = query;
-
-    const refreshActivity = async () => {
-        setIsRefreshing(true);
-        await Promise.all(
+    const {isRefreshing, startRefresh} = usePullToRefresh(() =>
+        Promise.all(
             REFRESHED_SCOPES.map(scope => queryClient.invalidateQueries({queryKey: [scope]}))
-        );
-        setIsRefreshing(false);
-    };
+        )
+    );
+    const {data: accountEvents = [], hasNextPage} = query;
 
     return {
         rows: buildActivityRows({actions, accountEvents, hasNextPage, userId}),
         query,
         isSignedIn: userId !== null,
         isRefreshing,
-        refreshActivity
+        startRefresh
     };
 };

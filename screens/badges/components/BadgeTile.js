@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useFormatters} from '../../../hooks';
+import {useFormatters, useIsCompactLayout} from '../../../hooks';
 import {
     BadgeArt,
     CaptionText,
@@ -12,14 +12,13 @@ import {
     Touchable
 } from '../../components';
 import {formatProgress, getProgressFraction} from '../badgeProgress';
-import {useIsSingleColumn} from '../hooks/useIsSingleColumn';
 
 export const TILE_ART_SIZE = 76;
 
 const BadgeTile = ({badge, onPress}) => {
     const {t} = useTranslation();
     const {formatDate} = useFormatters();
-    const isRow = useIsSingleColumn();
+    const isRow = useIsCompactLayout();
     const align = isRow ? 'left' : 'center';
     const name = t(`badges.catalogue.${badge.code}.name`);
     const progress = formatProgress(t, badge);

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: Spacing.xl,
         paddingVertical: Spacing.sm,
         borderRadius: Radius.pill,
-        borderWidth: 1.5
+        borderWidth: ControlSize.border
     },
     textButton: {minHeight: ControlSize.touchTarget, paddingHorizontal: Spacing.sm},
     disabled: {opacity: Opacity.disabled},

@@ -34,7 +34,7 @@ const useStyles = createThemedStyles(colors => ({
         paddingHorizontal: Spacing.md,
         paddingVertical: Spacing.xs,
         backgroundColor: colors.surface,
-        borderWidth: 1.5,
+        borderWidth: ControlSize.border,
         borderColor: colors.border,
         borderRadius: Radius.field
     },

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {ControlSize, createThemedStyles, Radius, Shadow, Spacing} from '../theme';
-import Touchable from './Touchable';
 import {CaptionText} from '../typography';
+import Touchable from './Touchable';
 
 /** @param {{label: string, options: {value: string, label: string}[]}} props */
 const SegmentedControl = ({label, options, value, onChange, style}) => {

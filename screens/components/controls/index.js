@@ -5,4 +5,5 @@ export {default as PickerButton} from './PickerButton';
 export {default as RadioGroup} from './RadioGroup';
 export {default as RadioRow} from './RadioRow';
 export {default as SegmentedControl} from './SegmentedControl';
+export {default as ThemedRefreshControl} from './ThemedRefreshControl';
 export {default as Touchable} from './Touchable';

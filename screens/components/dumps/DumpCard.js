@@ -1,21 +1,27 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useFormatters, useIsLargeText} from '../../../hooks';
+import {StyleSheet, View} from 'react-native';
+import {useFormatters, useIsLargeText, useIsNarrowScreen} from '../../../hooks';
 import {getDumpTitle} from '../../../utils/getDumpTitle';
 import {Touchable} from '../controls';
-import {Pill, SkeletonBlock} from '../feedback';
+import {SkeletonBlock} from '../feedback';
 import {Thumbnail} from '../graphics';
 import {Card} from '../layout';
-import {NARROW_SCREEN_WIDTH, Radius, Spacing, WASTE_TYPE_ICONS} from '../theme';
+import {Radius, Spacing} from '../theme';
 import {BodyText, CaptionText} from '../typography';
+import HazardPill from './HazardPill';
 import StatusPill from './StatusPill';
 
-const useThumbnailSize = () => (useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 64 : 88);
+const THUMBNAIL_SIZE = 88;
+const NARROW_THUMBNAIL_SIZE = 64;
+const MAX_NAMED_TYPE_COUNT = 2;
+
+const useThumbnailSize = () => (useIsNarrowScreen() ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE);
 
 // Hazardous waste has its own pill, so that it is never folded into "+2".
 const summarizeContents = (t, {size, types}) => {
     const names = types.filter(type => type !== 'hazardous').map(type => t(`dump.type.${type}`));
-    const typeSummary = names.length > 2 ? `${names[0]} +${names.length - 1}` : names.join(', ');
+    const typeSummary =
+        names.length > MAX_NAMED_TYPE_COUNT ? `${names[0]} +${names.length - 1}` : names.join(', ');
     return [t(`dump.size.${size}`), typeSummary].filter(Boolean).join(' · ');
 };
 
@@ -48,11 +54,7 @@ export const DumpCard = ({dump, distanceM = null, onPress, style}) => {
                                 : t('dump.seenWhen', {when: formatRelativeDate(dump.lastEventAt)})}
                         </CaptionText>
                         {dump.types.includes('hazardous') && (
-                            <Pill
-                                tone="warning"
-                                icon={WASTE_TYPE_ICONS.hazardous}
-                                label={t('dump.type.hazardous')}
-                            />
+                            <HazardPill label={t('dump.type.hazardous')} />
                         )}
                     </View>
                 </View>

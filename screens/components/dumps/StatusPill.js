@@ -4,14 +4,13 @@ import {STATUS_ICONS} from '../theme';
 
 const STATUS_TONES = {reported: 'danger', cleaned: 'success'};
 
-const StatusPill = ({status, style}) => {
+const StatusPill = ({status}) => {
     const {t} = useTranslation();
     return (
         <Pill
             label={t(`dump.status.${status}`)}
             icon={STATUS_ICONS[status]}
             tone={STATUS_TONES[status]}
-            style={style}
         />
     );
 };

@@ -1,15 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../controls';
+import {Button, ListRow} from '../controls';
 import {IconCircle} from '../graphics';
 import {Card} from '../layout';
 import {ControlSize, Spacing} from '../theme';
 import {BodyText, CaptionText} from '../typography';
 
-const SignInCard = ({icon, title, message}) => {
+/** isCompact makes it a single row, for use above a list whose first entries must stay in view. */
+const SignInCard = ({icon, title, message, isCompact}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
+
+    const handlePress = () => navigation.navigate('SignIn');
+
+    if (isCompact) {
+        return (
+            <Card>
+                <ListRow icon={icon} label={title} description={message} onPress={handlePress} />
+            </Card>
+        );
+    }
     return (
         <Card style={styles.card}>
             <View style={styles.row}>
@@ -19,10 +30,7 @@ const SignInCard = ({icon, title, message}) => {
                     <CaptionText>{message}</CaptionText>
                 </View>
             </View>
-            <Button
-                label={t('signIn.steps.signIn.submit')}
-                onPress={() => navigation.navigate('SignIn')}
-            />
+            <Button label={t('signIn.steps.signIn.submit')} onPress={handlePress} />
         </Card>
     );
 };

@@ -9,6 +9,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import {Radius, useTheme} from '../theme';
 
+const MIN_OPACITY = 0.55;
+const PULSE_DURATION_MS = 800;
+const REPEAT_FOREVER = -1;
+
 /** One grey shape inside a Skeleton. */
 export const SkeletonBlock = ({width, height = 14, radius = Radius.small, style}) => {
     const {colors} = useTheme();
@@ -26,7 +30,9 @@ export const Skeleton = ({style, children}) => {
     const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
 
     useEffect(() => {
-        opacity.set(withRepeat(withTiming(0.55, {duration: 800}), -1, true));
+        opacity.set(
+            withRepeat(withTiming(MIN_OPACITY, {duration: PULSE_DURATION_MS}), REPEAT_FOREVER, true)
+        );
     }, [opacity]);
 
     return (

@@ -4,6 +4,7 @@ export {default as ErrorState} from './ErrorState';
 export {default as Notice} from './Notice';
 export {default as Pill} from './Pill';
 export {default as RequestErrorNotice} from './RequestErrorNotice';
+export {default as RetryNotice} from './RetryNotice';
 export {default as SignInCard} from './SignInCard';
 export * from './Skeleton';
 export {default as Toast} from './Toast';

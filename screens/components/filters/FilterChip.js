@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
         gap: Spacing.xs,
         paddingHorizontal: Spacing.md,
         paddingVertical: Spacing.xs,
-        borderWidth: 1.5,
+        borderWidth: ControlSize.border,
         borderRadius: Radius.sheet
     },
     label: {flexShrink: 1}

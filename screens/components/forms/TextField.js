@@ -41,7 +41,7 @@ const useStyles = createThemedStyles(colors => ({
         flexDirection: 'row',
         alignItems: 'center',
         backgroundColor: colors.surface,
-        borderWidth: 1.5,
+        borderWidth: ControlSize.border,
         borderColor: colors.border,
         borderRadius: Radius.field
     },

@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import {createThemedStyles, Spacing} from '../theme';
 
-const Divider = ({style}) => {
+const Divider = () => {
     const styles = useStyles();
-    return <View style={[styles.divider, style]} />;
+    return <View style={styles.divider} />;
 };
 
 const useStyles = createThemedStyles(colors => ({

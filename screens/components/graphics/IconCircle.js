@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import Icon from './Icon';
 import {Radius, Tones, useTheme} from '../theme';
+import Icon from './Icon';
 
 const IconCircle = ({icon, tone = 'success', size = 40, style}) => {
     const {colors} = useTheme();

@@ -1,25 +1,11 @@
-import {useId} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../theme';
+import VerticalGradient from './VerticalGradient';
 
 /** Fills its parent with the gradient of the launch, onboarding and sign-in screens. */
 const MintBackground = () => {
     const {colors} = useTheme();
-    const gradientId = useId();
-    return (
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-            <Svg width="100%" height="100%">
-                <Defs>
-                    <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                        <Stop offset="0" stopColor={colors.mintTop} />
-                        <Stop offset="1" stopColor={colors.mintBottom} />
-                    </LinearGradient>
-                </Defs>
-                <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-            </Svg>
-        </View>
-    );
+
+    return <VerticalGradient top={{color: colors.mintTop}} bottom={{color: colors.mintBottom}} />;
 };
 
 export default MintBackground;

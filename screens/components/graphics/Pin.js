@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import Icon from './Icon';
 import {PIN_OUTLINE, STATUS_ICONS, useTheme} from '../theme';
+import Icon from './Icon';
 
 const STATUS_COLORS = {reported: 'pinReported', cleaned: 'pinCleaned'};
 

@@ -2,8 +2,8 @@ import {Image, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useServices} from '../../../hooks';
 import {selectIsThumbnailHidden} from '../../../reducers';
-import Icon from './Icon';
 import {createThemedStyles, Radius} from '../theme';
+import Icon from './Icon';
 
 /**
  * A decorative square photo. Pass url, which is relative to the API's address, or localUri.

@@ -8,3 +8,4 @@ export {default as ProgressBar} from './ProgressBar';
 export {default as Rays} from './Rays';
 export {default as Spinner} from './Spinner';
 export {default as Thumbnail} from './Thumbnail';
+export {default as VerticalGradient} from './VerticalGradient';

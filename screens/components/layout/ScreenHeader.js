@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../controls';
-import {ControlSize, createThemedStyles, Spacing} from '../theme';
+import {ControlSize, createThemedStyles, MaxFontScale, Spacing} from '../theme';
 import {HeadingText} from '../typography';
 
 /** Pass onBack on a pushed screen and onClose on a modal. children are trailing controls. */
@@ -24,7 +24,7 @@ const ScreenHeader = ({title, onBack, onClose, children}) => {
                 )}
                 <HeadingText
                     color="onHeader"
-                    maxFontSizeMultiplier={1.5}
+                    maxFontSizeMultiplier={MaxFontScale.bar}
                     style={[styles.title, !onLeave && styles.indentedTitle]}>
                     {title}
                 </HeadingText>

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Modal, View} from 'react-native';
 import ActionSheet, {useScrollHandlers} from 'react-native-actions-sheet';
 import {GestureHandlerRootView, LegacyScrollView} from 'react-native-gesture-handler';
-import {useSheetLock} from './SheetLock';
 import {createThemedStyles, Radius, Spacing} from '../theme';
 import {BodyText, TitleText} from '../typography';
+import {useSheetLock} from './SheetLock';
 
 /**
  * A bottom sheet. onClose fires when the user dismisses it by backdrop, swipe or back button.

@@ -25,3 +25,14 @@ export const EVENT_ICONS = {
     update: {icon: 'material:camera', tone: 'warning'},
     cleaned: {icon: STATUS_ICONS.cleaned, tone: 'success'}
 };
+
+/** Props of a Pill, by sync state. */
+export const SYNC_STATE_ICONS = {
+    pending: {icon: 'time-outline', tone: 'warning'},
+    sending: {icon: 'cloud-upload-outline', tone: 'neutral'},
+    limited: {icon: 'hourglass-outline', tone: 'warning'},
+    needsSignIn: {icon: 'lock-closed-outline', tone: 'warning'},
+    failed: {icon: 'alert-circle', tone: 'danger'},
+    sent: {icon: 'checkmark-done', tone: 'success'},
+    merged: {icon: 'git-merge-outline', tone: 'success'}
+};

@@ -12,3 +12,6 @@ export const TextSizes = {
     caption: {fontSize: 13, lineHeight: 18},
     label: {fontSize: 12, lineHeight: 16}
 };
+
+/** Values of maxFontSizeMultiplier, for text whose container cannot grow or scroll. */
+export const MaxFontScale = {tab: 1.1, mapHint: 1.3, bar: 1.5, title: 1.6};

@@ -2,7 +2,7 @@ export const Spacing = {xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 
 export const Radius = {small: 8, field: 12, card: 16, sheet: 24, pill: 999};
 
-export const ControlSize = {touchTarget: 48, button: 52};
+export const ControlSize = {touchTarget: 48, button: 52, border: 1.5};
 
 export const IconSize = {xs: 14, sm: 16, md: 20, lg: 24, xl: 32, hero: 56};
 
@@ -12,5 +12,3 @@ export const Shadow = {
 };
 
 export const Opacity = {pressed: 0.7, disabled: 0.45};
-
-export const NARROW_SCREEN_WIDTH = 360;

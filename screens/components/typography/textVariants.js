@@ -1,7 +1,14 @@
+import {MaxFontScale} from '../theme';
 import ThemedText from './ThemedText';
 
 export const TitleText = props => (
-    <ThemedText role="heading" size="title" weight="bold" maxFontSizeMultiplier={1.6} {...props} />
+    <ThemedText
+        role="heading"
+        size="title"
+        weight="bold"
+        maxFontSizeMultiplier={MaxFontScale.title}
+        {...props}
+    />
 );
 
 export const HeadingText = props => (

@@ -1,17 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectUser} from '../../../reducers';
-import {Button, createThemedStyles, Spacing} from '../../components';
+import {Button, Spacing} from '../../components';
 
-/** unsentActions is newest first. isFixed draws the buttons as the screen's bottom bar. */
-const DumpActions = ({dump, unsentActions, isFixed}) => {
+/** unsentActions is newest first. */
+const DumpActions = ({dump, unsentActions}) => {
     const {t} = useTranslation();
-    const styles = useStyles();
     const navigation = useNavigation();
-    const paddingBottom = Math.max(useSafeAreaInsets().bottom, Spacing.md);
     const user = useSelector(selectUser);
     const canMarkCleaned = dump.status === 'reported' && unsentActions[0]?.kind !== 'clean';
 
@@ -27,7 +24,7 @@ const DumpActions = ({dump, unsentActions, isFixed}) => {
         navigation.navigate('DumpUpdate', {kind: 'update', dumpId: dump.id});
 
     return (
-        <View style={[styles.buttons, isFixed && [styles.bar, {paddingBottom}]]}>
+        <View style={styles.buttons}>
             {canMarkCleaned && (
                 <Button
                     icon="checkmark-circle"
@@ -45,15 +42,8 @@ const DumpActions = ({dump, unsentActions, isFixed}) => {
     );
 };
 
-const useStyles = createThemedStyles(colors => ({
-    buttons: {gap: Spacing.sm},
-    bar: {
-        paddingTop: Spacing.md,
-        paddingHorizontal: Spacing.lg,
-        backgroundColor: colors.surface,
-        borderTopColor: colors.border,
-        borderTopWidth: 1
-    }
-}));
+const styles = StyleSheet.create({
+    buttons: {gap: Spacing.sm}
+});
 
 export default DumpActions;

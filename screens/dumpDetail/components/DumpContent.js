@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsLargeText} from '../../../hooks';
 import {getDumpTitle} from '../../../utils/getDumpTitle';
-import {CachedDataNotice, ControlSize, Screen, Spacing} from '../../components';
+import {CachedDataNotice, ControlSize, FooterBar, Screen, Spacing} from '../../components';
 import {useCarouselSize} from '../hooks/useCarouselSize';
 import {useShareDump} from '../hooks/useShareDump';
 import {useUnsentActions} from '../hooks/useUnsentActions';
@@ -40,9 +40,7 @@ const DumpContent = ({dump, isCached, onRetry}) => {
         setIsPastCarousel(contentOffset.y + insets.top + ControlSize.button > carouselSize.height);
 
     const oldestEvent = events.at(-1);
-    const actions = (
-        <DumpActions dump={dump} unsentActions={unsentActions} isFixed={!isLargeText} />
-    );
+    const actions = <DumpActions dump={dump} unsentActions={unsentActions} />;
     return (
         <Screen hasDarkTop style={styles.screen}>
             <DumpHeader
@@ -73,7 +71,7 @@ const DumpContent = ({dump, isCached, onRetry}) => {
                     {isLargeText && actions}
                 </View>
             </HistoryList>
-            {!isLargeText && actions}
+            {!isLargeText && <FooterBar>{actions}</FooterBar>}
             <EventSheets dump={dump} sheet={sheet} onChange={setSheet} />
         </Screen>
     );

@@ -3,7 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ControlSize, createThemedStyles, HeadingText, IconButton, Spacing} from '../../components';
+import {
+    ControlSize,
+    createThemedStyles,
+    HeadingText,
+    IconButton,
+    MaxFontScale,
+    Spacing
+} from '../../components';
 import StatusBarScrim from './StatusBarScrim';
 
 /** Round buttons that float over the carousel, or, when isOpaque, a bar with the title. */
@@ -26,7 +33,10 @@ const DumpHeader = ({title, isOpaque = false, onShare, onOpenMenu}) => {
                 />
                 <View style={styles.title}>
                     {isOpaque && (
-                        <HeadingText color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                        <HeadingText
+                            color="onHeader"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={MaxFontScale.bar}>
                             {title}
                         </HeadingText>
                     )}

@@ -1,12 +1,12 @@
 import {View} from 'react-native';
-import {createThemedStyles, LabelText, Radius, Spacing} from '../../components';
+import {createThemedStyles, LabelText, MaxFontScale, Radius, Spacing} from '../../components';
 
 /** A short text over a photo. style positions it. */
 const PhotoLabel = ({style, children}) => {
     const styles = useStyles();
     return (
         <View style={[styles.label, style]}>
-            <LabelText color="white" maxFontSizeMultiplier={1.5}>
+            <LabelText color="white" maxFontSizeMultiplier={MaxFontScale.bar}>
                 {children}
             </LabelText>
         </View>

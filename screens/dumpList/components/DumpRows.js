@@ -1,11 +1,14 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
-import {RefreshControl, StyleSheet} from 'react-native';
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import {hasNextPage, useNextPageMutation} from '../../../api/dumpList';
-import {CachedDataNotice, Spacing, useTheme} from '../../components';
+import {usePullToRefresh} from '../../../hooks';
+import {CachedDataNotice, Spacing, ThemedRefreshControl} from '../../components';
 import DumpRow from './DumpRow';
 import NextPageFooter from './NextPageFooter';
 import NoLocationNotice from './NoLocationNotice';
+
+const PREFETCH_SCREEN_COUNT = 1.5;
 
 const renderRow = ({item}) => <DumpRow dump={item} />;
 const getRowKey = dump => dump.id;
@@ -14,17 +17,10 @@ const getRowKey = dump => dump.id;
 const NO_SCROLL_ANCHORING = {disabled: true};
 
 const DumpRows = ({listRef, search, list, header, hasRefetchFailed, onRefetch}) => {
-    const {colors} = useTheme();
     const nextPage = useNextPageMutation(search);
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const {isRefreshing, startRefresh} = usePullToRefresh(onRefetch);
     const dumps = useMemo(() => list.pages.flatMap(page => page.items), [list]);
     const isNextPageRequested = nextPage.variables === list;
-
-    const handleRefresh = async () => {
-        setIsRefreshing(true);
-        await onRefetch();
-        setIsRefreshing(false);
-    };
 
     const handleStartReached = () => {
         if (list.hasStalePages) {
@@ -48,22 +44,16 @@ const DumpRows = ({listRef, search, list, header, hasRefetchFailed, onRefetch}) 
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             onStartReached={handleStartReached}
             onEndReached={handleEndReached}
-            onEndReachedThreshold={1.5}
+            onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
             contentContainerStyle={styles.content}
             refreshControl={
-                <RefreshControl
-                    refreshing={isRefreshing}
-                    onRefresh={handleRefresh}
-                    tintColor={colors.primary}
-                    colors={[colors.primary]}
-                    progressBackgroundColor={colors.surface}
-                />
+                <ThemedRefreshControl refreshing={isRefreshing} onRefresh={startRefresh} />
             }
             ListHeaderComponent={
                 <>
                     {header}
                     {hasRefetchFailed && (
-                        <CachedDataNotice onRetry={handleRefresh} style={styles.notice} />
+                        <CachedDataNotice onRetry={startRefresh} style={styles.notice} />
                     )}
                     {search.fallbackOrigin && <NoLocationNotice style={styles.notice} />}
                 </>

@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {DumpCardPlaceholder, Notice, Skeleton, Spacing} from '../../components';
+import {DumpCardPlaceholder, RetryNotice, Skeleton, Spacing} from '../../components';
 
 const NextPageFooter = ({hasFailed, onRetry}) => {
     const {t} = useTranslation();
     return hasFailed ? (
-        <Notice
-            icon="cloud-offline-outline"
+        <RetryNotice
             message={t('dumpList.loadMoreFailed')}
-            action={{label: t('common.retry'), onPress: onRetry}}
+            onRetry={onRetry}
             style={styles.footer}
         />
     ) : (

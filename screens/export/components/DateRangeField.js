@@ -1,16 +1,9 @@
 import dayjs from 'dayjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useFormatters, useIsLargeText, useServices} from '../../../hooks';
-import {
-    Field,
-    NARROW_SCREEN_WIDTH,
-    PickerButton,
-    SegmentedControl,
-    Spacing,
-    useTheme
-} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {useFormatters, useIsCompactLayout, useServices} from '../../../hooks';
+import {Field, PickerButton, SegmentedControl, Spacing, useTheme} from '../../components';
 import {createDefaultDateRange, setDateBound} from '../dateRange';
 
 const DATE_BOUNDS = ['from', 'to'];
@@ -21,8 +14,7 @@ const DateRangeField = ({dateRange, onChange}) => {
     const {datePicker} = useServices();
     const {colors} = useTheme();
     const {formatDate} = useFormatters();
-    const {width} = useWindowDimensions();
-    const isStacked = useIsLargeText() || width < NARROW_SCREEN_WIDTH;
+    const isStacked = useIsCompactLayout();
     const [editedBound, setEditedBound] = useState(null);
 
     const handleModeChange = mode => {

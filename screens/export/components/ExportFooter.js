@@ -28,10 +28,6 @@ const ExportFooter = ({filter, summary}) => {
     const {isExporting, error, startExport} = useFileExport({filter, format});
     const blockingNotice = findBlockingNotice({t, isOnline, summary});
 
-    const handleSubmit = () => {
-        startExport();
-    };
-
     if (blockingNotice) {
         return (
             <>
@@ -59,7 +55,7 @@ const ExportFooter = ({filter, summary}) => {
                 icon="share-outline"
                 label={isExporting ? t('export.working') : submitLabel}
                 isBusy={isExporting}
-                onPress={handleSubmit}
+                onPress={startExport}
             />
         </>
     );

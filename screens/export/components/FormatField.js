@@ -1,18 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EXPORT_FORMATS} from '../../../api/exports';
-import {PickerButton, RadioGroup, Sheet} from '../../components';
+import {ChoiceSheet, PickerButton} from '../../components';
 
 const FORMAT_ICONS = {csv: 'document-text-outline', excel: 'grid-outline', geojson: 'map-outline'};
 
 const FormatField = ({format, onChange}) => {
     const {t} = useTranslation();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-    const handleChange = nextFormat => {
-        onChange(nextFormat);
-        setIsSheetOpen(false);
-    };
 
     const label = t('export.format.label');
     const options = Object.keys(EXPORT_FORMATS).map(value => ({
@@ -30,18 +25,15 @@ const FormatField = ({format, onChange}) => {
                 trailingIcon="chevron-down"
                 onPress={() => setIsSheetOpen(true)}
             />
-            <Sheet
+            <ChoiceSheet
                 visible={isSheetOpen}
                 title={label}
                 message={t('export.format.privacy')}
-                onClose={() => setIsSheetOpen(false)}>
-                <RadioGroup
-                    label={label}
-                    options={options}
-                    value={format}
-                    onChange={handleChange}
-                />
-            </Sheet>
+                options={options}
+                value={format}
+                onChange={onChange}
+                onClose={() => setIsSheetOpen(false)}
+            />
         </>
     );
 };

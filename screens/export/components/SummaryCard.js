@@ -4,14 +4,13 @@ import {useIsOnline} from '../../../hooks';
 import {
     CaptionText,
     Card,
+    HazardPill,
     HeadingText,
-    Notice,
-    Pill,
     ProgressBar,
+    RetryNotice,
     Skeleton,
     SkeletonBlock,
-    Spacing,
-    WASTE_TYPE_ICONS
+    Spacing
 } from '../../components';
 
 const COMMON_TYPE_COUNT = 2;
@@ -40,8 +39,9 @@ const SummaryCard = ({query}) => {
         );
     }
     if (!query.data) {
-        const action = {label: t('common.retry'), onPress: query.refetch};
-        return isOnline && <Notice message={t('export.summary.failed')} action={action} />;
+        return (
+            isOnline && <RetryNotice message={t('export.summary.failed')} onRetry={query.refetch} />
+        );
     }
 
     const {totalCount, exceedsLimit, statusCounts, typeCounts} = query.data;
@@ -54,9 +54,7 @@ const SummaryCard = ({query}) => {
             <View style={styles.row}>
                 <HeadingText>{t('export.summary.total', {count: totalCount})}</HeadingText>
                 {typeCounts.hazardous > 0 && (
-                    <Pill
-                        tone="warning"
-                        icon={WASTE_TYPE_ICONS.hazardous}
+                    <HazardPill
                         label={t('export.summary.hazardous', {count: typeCounts.hazardous})}
                     />
                 )}

@@ -1,11 +1,11 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-import {useIsLargeText, useServices} from '../../../hooks';
+import {useIsCompactLayout, useServices} from '../../../hooks';
 import {selectViewport, setViewport} from '../../../reducers';
-import {MAP_IMAGES, NARROW_SCREEN_WIDTH, Spacing, useDumpSource, useTheme} from '../../components';
+import {MAP_IMAGES, Spacing, useDumpSource, useTheme} from '../../components';
 import {getMapStatus} from '../getMapStatus';
 import {useMapSources} from '../hooks/useMapSources';
 import {useSelection} from '../hooks/useSelection';
@@ -23,8 +23,7 @@ const DumpMap = () => {
     const {MapView} = useServices();
     const {colorScheme} = useTheme();
     const insets = useSafeAreaInsets();
-    const isLargeText = useIsLargeText();
-    const isSmallScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+    const isCompactLayout = useIsCompactLayout();
     const dispatch = useDispatch();
     const bounds = useSelector(selectViewport)?.bounds;
     const mapRef = useRef(null);
@@ -34,8 +33,8 @@ const DumpMap = () => {
     const {selection, handleMapPress, clearSelection} = useSelection(mapRef);
     const sources = useMapSources({dumps, fix: userPosition.fix, selection});
     const layout = useUncoveredPin(mapRef, selection?.position);
-    // With large text or a small screen, the top controls and the card would cover the whole map.
-    const hasTopControls = !selection || !(isLargeText || isSmallScreen);
+    // In a compact layout, the top controls and the card would cover the whole map.
+    const hasTopControls = !selection || !isCompactLayout;
 
     return (
         <View onLayout={layout.handleMapLayout} style={styles.container}>

@@ -7,6 +7,7 @@ import {
     CaptionText,
     Notice,
     Radius,
+    RetryNotice,
     Shadow,
     Spacing,
     Spinner
@@ -40,10 +41,9 @@ const MapStatusHint = ({status, onRetry}) => {
             return <CachedDataNotice onRetry={onRetry} style={styles.warning} />;
         case 'failed':
             return (
-                <Notice
-                    icon="cloud-offline-outline"
+                <RetryNotice
                     message={t('map.loadFailed')}
-                    action={{label: t('common.retry'), onPress: onRetry}}
+                    onRetry={onRetry}
                     style={styles.warning}
                 />
             );

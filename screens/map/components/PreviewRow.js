@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
-import {useDumpQuery} from '../../../api/dumps';
+import {isDumpRemoved, useDumpQuery} from '../../../api/dumps';
 import {useFormatters} from '../../../hooks';
 import {measureDistance} from '../../../utils/geography';
 import {
@@ -8,19 +7,18 @@ import {
     DumpCard,
     DumpCardPlaceholder,
     Notice,
+    RetryNotice,
     Skeleton,
     Spacing
 } from '../../components';
 
 const PreviewRow = ({dumpId, fix}) => {
-    const {t} = useTranslation();
     const styles = useStyles();
     const navigation = useNavigation();
     const {formatError} = useFormatters();
     const {data: dump, error, refetch} = useDumpQuery(dumpId);
 
-    // A removed dump can still have cached data.
-    if (error?.code === 'dump_not_found') {
+    if (isDumpRemoved({error})) {
         return <Notice tone="neutral" message={formatError(error.code)} style={styles.notice} />;
     }
     if (dump) {
@@ -35,10 +33,9 @@ const PreviewRow = ({dumpId, fix}) => {
     }
     if (error) {
         return (
-            <Notice
-                icon="cloud-offline-outline"
+            <RetryNotice
                 message={formatError(error.code)}
-                action={{label: t('common.retry'), onPress: refetch}}
+                onRetry={refetch}
                 style={styles.notice}
             />
         );

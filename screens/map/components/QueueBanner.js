@@ -10,19 +10,18 @@ import {
     Radius,
     Shadow,
     Spacing,
+    SYNC_STATE_ICONS,
     Tones,
     Touchable,
     useTheme
 } from '../../components';
 import {useQueueSummary} from '../hooks/useQueueSummary';
 
-const APPEARANCES = {
+const BANNER_ICONS = {
+    ...SYNC_STATE_ICONS,
     offline: {icon: 'cloud-offline-outline', tone: 'warning'},
-    failed: {icon: 'alert-circle-outline', tone: 'danger'},
-    sending: {icon: 'cloud-upload-outline', tone: 'success'},
-    limited: {icon: 'hourglass-outline', tone: 'warning'},
-    pending: {icon: 'time-outline', tone: 'warning'},
-    needsSignIn: {icon: 'person-outline', tone: 'warning'}
+    // The pill's neutral tone has too little contrast with the map.
+    sending: {...SYNC_STATE_ICONS.sending, tone: 'success'}
 };
 
 const QueueBanner = () => {
@@ -36,7 +35,7 @@ const QueueBanner = () => {
     if (!summary) {
         return null;
     }
-    const {icon, tone} = APPEARANCES[summary.state];
+    const {icon, tone} = BANNER_ICONS[summary.state];
     const {color, background} = Tones[tone];
     return (
         <Touchable

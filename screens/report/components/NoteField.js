@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {countCodePoints} from '../../../utils/textLength';
 import {CaptionText, TextField} from '../../components';
-import {MAX_NOTE_LENGTH, measureNoteLength} from '../actionSchemas';
+import {MAX_NOTE_LENGTH} from '../actionSchemas';
 
 /** Sets no maxLength, which counts UTF-16 code units and would cut pasted text silently. */
 const NoteField = ({ref, kind, value, error, onChange, onLayout}) => {
     const {t} = useTranslation();
-    const length = measureNoteLength(value);
+    const length = countCodePoints(value.trim());
     return (
         <TextField
             ref={ref}

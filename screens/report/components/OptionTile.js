@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useIsLargeText} from '../../../hooks';
 import {
+    ControlSize,
     createThemedStyles,
     Icon,
     LabelText,
@@ -69,7 +70,7 @@ const useStyles = createThemedStyles(colors => ({
         paddingHorizontal: Spacing.xxs,
         paddingVertical: Spacing.sm,
         backgroundColor: colors.surface,
-        borderWidth: 1.5,
+        borderWidth: ControlSize.border,
         borderColor: colors.border,
         borderRadius: Radius.field
     },

@@ -48,7 +48,7 @@ const useStyles = createThemedStyles(colors => ({
         justifyContent: 'center',
         padding: Spacing.xs,
         backgroundColor: colors.surface,
-        borderWidth: 1.5,
+        borderWidth: ControlSize.border,
         borderStyle: 'dashed',
         borderColor: colors.primary,
         borderRadius: Radius.field

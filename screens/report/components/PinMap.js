@@ -8,6 +8,7 @@ import {
     ControlSize,
     createThemedStyles,
     LabelText,
+    MaxFontScale,
     Opacity,
     Pin,
     PIN_ASPECT_RATIO,
@@ -60,7 +61,9 @@ const PinMap = ({pin, hint, onDrag, style, children}) => {
             />
             <View style={styles.hintRow}>
                 <View style={styles.hint}>
-                    <LabelText maxFontSizeMultiplier={1.3}>{hint ?? dragHint}</LabelText>
+                    <LabelText maxFontSizeMultiplier={MaxFontScale.mapHint}>
+                        {hint ?? dragHint}
+                    </LabelText>
                 </View>
             </View>
             <Pin

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../../hooks';
 import {WASTE_TYPES} from '../../../utils/dumpAttributes';
 import {toggleItem} from '../../../utils/toggleItem';
 import {
@@ -7,7 +8,6 @@ import {
     Field,
     Icon,
     IconSize,
-    NARROW_SCREEN_WIDTH,
     Radius,
     useTheme,
     WASTE_TYPE_ICONS,
@@ -26,7 +26,7 @@ const WasteTypeGlyph = ({type}) => {
 
 const WasteTypeField = ({value, error, onChange, onLayout}) => {
     const {t} = useTranslation();
-    const columnCount = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 2 : 3;
+    const columnCount = useIsNarrowScreen() ? 2 : 3;
     return (
         <Field
             label={t('report.types.label')}

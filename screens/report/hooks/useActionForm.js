@@ -8,11 +8,12 @@ import {useDiscardGuard, useExclusiveCallback, useIsOnline, useRuntime} from '..
 import {selectUser, showToast} from '../../../reducers';
 import {ACTION_SCHEMAS, INITIAL_VALUES} from '../actionSchemas';
 import {buildActionDraft} from '../buildActionDraft';
+import {isManualPin} from '../pinRules';
 import {useFieldScrolling} from './useFieldScrolling';
 import {usePhotos} from './usePhotos';
 
 const hasUserInput = ({photos, pin, size, types, note}) =>
-    Boolean(photos.length || pin?.accuracyM === null || size || types.length || note.trim());
+    Boolean(photos.length || isManualPin(pin) || size || types.length || note.trim());
 
 /**
  * The state of a form that queues one action.

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useLocation} from '../../../hooks';
-import {isZeroPosition} from '../../../utils/parseCoordinates';
+import {isZeroPosition} from '../../../utils/geography';
 import {
     createGpsPin,
     createManualPin,

@@ -1,20 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, RadioGroup, Sheet} from '../../components';
+import {ChoiceSheet, ListRow} from '../../components';
 
 const findLabel = (options, value) => options.find(option => option.value === value).label;
 
 /** A setting whose options open in a sheet. A value of null follows systemValue. */
 const ChoiceRow = ({icon, label, options, value, systemValue, onChange}) => {
     const {t} = useTranslation();
-    const [isOpen, setIsOpen] = useState(false);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
     const systemLabel = t('settings.systemOption', {value: findLabel(options, systemValue)});
     const allOptions = [{value: null, label: systemLabel}, ...options];
-
-    const handleChange = nextValue => {
-        setIsOpen(false);
-        onChange(nextValue);
-    };
 
     return (
         <>
@@ -22,16 +17,16 @@ const ChoiceRow = ({icon, label, options, value, systemValue, onChange}) => {
                 icon={icon}
                 label={label}
                 value={findLabel(allOptions, value)}
-                onPress={() => setIsOpen(true)}
+                onPress={() => setIsSheetOpen(true)}
             />
-            <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-                <RadioGroup
-                    label={label}
-                    options={allOptions}
-                    value={value}
-                    onChange={handleChange}
-                />
-            </Sheet>
+            <ChoiceSheet
+                visible={isSheetOpen}
+                title={label}
+                options={allOptions}
+                value={value}
+                onChange={onChange}
+                onClose={() => setIsSheetOpen(false)}
+            />
         </>
     );
 };

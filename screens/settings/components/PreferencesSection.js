@@ -8,6 +8,7 @@ import {
     showToast,
     updateSettings
 } from '../../../reducers';
+import {getSystemUnits} from '../../../utils/getSystemUnits';
 import {LANGUAGE_NAMES, matchLanguage} from '../../../utils/languages';
 import {Divider, ListRow} from '../../components';
 import ChoiceRow from './ChoiceRow';
@@ -49,7 +50,7 @@ const PreferencesSection = () => {
                     description: t(`settings.units.${value}.description`)
                 }))}
                 value={settings.units}
-                systemValue={device.usesMetricSystem() ? 'metric' : 'imperial'}
+                systemValue={getSystemUnits(device)}
                 onChange={units => dispatch(updateSettings({units}))}
             />
             {hasHiddenContent && (

@@ -4,13 +4,18 @@ import {useApiClient} from '../../../api/client';
 import {sendSupportMessage} from '../../../api/support';
 import {useRequestForm} from '../../../hooks';
 import {selectUser} from '../../../reducers';
-import {buildLengthTest, optionalEmailField} from '../../../utils/accountFields';
+import {optionalEmailField} from '../../../utils/accountFields';
+import {buildLengthTest} from '../../../utils/textLength';
+
+const MAX_MESSAGE_LENGTH = 5_000;
 
 const supportSchema = object({
     message: string()
         .trim()
         .required('settings.support.messageRequired')
-        .test(buildLengthTest({max: 5000, message: 'settings.support.messageTooLong'})),
+        .test(
+            buildLengthTest({max: MAX_MESSAGE_LENGTH, message: 'settings.support.messageTooLong'})
+        ),
     email: optionalEmailField
 });
 

@@ -1,0 +1,2 @@
+/** @returns {'metric' | 'imperial'} */
+export const getSystemUnits = device => (device.usesMetricSystem() ? 'metric' : 'imperial');
