@@ -8,10 +8,11 @@ import {
     pressControl,
     settleUpdates
 } from '../support/createTestApp';
-import {storeQueuedAction} from '../support/storeQueuedAction';
+import {STALE_TIME_MS} from '../support/durations';
+import {holdRequests} from '../support/serverControls';
+import {storeOwnReport} from '../support/storeQueuedAction';
 
 const DAY_SECONDS = 86_400;
-const STALE_TIME_MS = 60_000;
 
 // Each report is 1 km from the last, so that the server merges none.
 const addReport = ({server, user}, fields) =>
@@ -36,7 +37,7 @@ const reachListEnd = async () => {
 describe('without entries', () => {
     it('shows a skeleton while the history loads', async () => {
         const app = createTestApp({isSignedIn: true});
-        app.server.handlers.list_activity = () => new Promise(() => {});
+        holdRequests(app.server, 'list_activity');
 
         await app.launch('Activity');
 
@@ -168,7 +169,7 @@ describe('errors', () => {
 
     it('lists the queue with a notice when the history cannot load', async () => {
         const app = createTestApp({isSignedIn: true, device: {isAirplaneMode: true}});
-        await storeQueuedAction(app, {ownerId: app.user.id});
+        await storeOwnReport(app);
 
         await app.launch('Activity');
 

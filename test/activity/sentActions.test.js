@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime, createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {STALE_TIME_MS} from '../support/durations';
 import {storeQueuedAction} from '../support/storeQueuedAction';
-
-const STALE_TIME_MS = 60_000;
 
 const sendReport = async app => {
     await storeQueuedAction(app, {ownerId: app.user?.id ?? null});

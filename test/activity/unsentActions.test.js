@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
-import {HttpError} from '../standInServer/HttpError';
 import {FAILED_FIELDS} from '../support/buildQueuedAction';
 import {advanceTime, createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {TRANSITION_MS} from '../support/durations';
+import {holdRequests, refuseRequests} from '../support/serverControls';
 import {storeQueuedAction} from '../support/storeQueuedAction';
 
 const OFFLINE = {device: {isAirplaneMode: true}};
@@ -23,7 +24,7 @@ describe('sync states', () => {
 
     it('shows an action as sending during its upload', async () => {
         const app = createTestApp();
-        app.server.handlers.upload_photo = () => new Promise(() => {});
+        holdRequests(app.server, 'upload_photo');
 
         await launchWithAction(app);
 
@@ -36,7 +37,7 @@ describe('sync states', () => {
         [422, 'invalid_photo', /Failed.*One of the photos is damaged/]
     ])('explains the answer %d %s', async (status, code, expectedText) => {
         const app = createTestApp();
-        app.server.handlers.submit_action = () => Promise.reject(new HttpError(status, code));
+        refuseRequests(app.server, 'submit_action', {status, code});
 
         await launchWithAction(app);
 
@@ -110,7 +111,7 @@ describe('Discard', () => {
         const app = await askToDiscard();
 
         await app.setDevice({isAirplaneMode: false});
-        await advanceTime(1_000);
+        await advanceTime(TRANSITION_MS);
 
         expect(screen.queryByText('Discard this entry?')).toBeNull();
     });

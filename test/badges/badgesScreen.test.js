@@ -1,13 +1,14 @@
 import {screen, within} from '@testing-library/react-native';
 import {listBadges} from '../standInServer/accountHandlers';
 import {advanceTime, createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {holdRequests} from '../support/serverControls';
 
 const openBadges = async ({reportCount = 3, ...options} = {}) => {
     const app = createTestApp({isSignedIn: true, ...options});
     for (let index = 0; index < reportCount; index++) {
         app.server.addAction(app.user, {lat: 40 + index});
     }
-    await app.launch('Tabs', {screen: 'Badges'});
+    await app.launch('Badges');
     return app;
 };
 
@@ -16,9 +17,9 @@ const countTilesByRow = () =>
 
 it('shows a skeleton while the badges load', async () => {
     const app = createTestApp();
-    app.server.handlers.list_badges = () => new Promise(() => {});
+    holdRequests(app.server, 'list_badges');
 
-    await app.launch('Tabs', {screen: 'Badges'});
+    await app.launch('Badges');
 
     expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
 });
@@ -64,7 +65,7 @@ it('congratulates a user who has every badge', async () => {
     }));
     app.server.handlers.list_badges = () => ({items, nextCursor: null});
 
-    await app.launch('Tabs', {screen: 'Badges'});
+    await app.launch('Badges');
 
     expect(screen.getByText('You earned every badge')).toBeOnTheScreen();
 });
@@ -119,7 +120,7 @@ it('shows cached badges with a notice after an offline restart', async () => {
     await app.setDevice({isAirplaneMode: true});
     await advanceTime(120_000);
 
-    await app.restart('Tabs', {screen: 'Badges'});
+    await app.restart('Badges');
 
     expect(screen.getByText('3/10 reports')).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent(/Showing saved data/);

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {storeOwnReport} from '../support/accountFlow';
 import {advanceTime, createTestApp, pressControl} from '../support/createTestApp';
+import {TRANSITION_MS} from '../support/durations';
+import {storeOwnReport} from '../support/storeQueuedAction';
 
 const earnBadges = async (awardedBadges, routeName) => {
     const app = createTestApp({isSignedIn: true, device: {isAirplaneMode: true}});
@@ -29,7 +30,7 @@ it('closes after the last new badge', async () => {
     await earnBadges(['first_report']);
 
     await pressControl('Done');
-    await advanceTime(2_000);
+    await advanceTime(TRANSITION_MS);
 
     expect(screen.queryByText('New badge')).toBeNull();
 });

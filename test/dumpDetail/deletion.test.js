@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {HttpError} from '../standInServer/HttpError';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {holdRequests, refuseRequests} from '../support/serverControls';
 import {storeQueuedAction} from '../support/storeQueuedAction';
 import {chooseEventOption} from './support';
 
@@ -41,7 +41,7 @@ it('shows the recomputed status after a cleaning is deleted', async () => {
 it('removes the event from the history before the refetch completes', async () => {
     const app = createTestApp();
     await askToDeleteOwnCleaning(app);
-    app.server.handlers.get_dump = () => new Promise(() => {});
+    holdRequests(app.server, 'get_dump');
 
     await pressControl('Delete');
 
@@ -50,7 +50,7 @@ it('removes the event from the history before the refetch completes', async () =
 
 it('sends one request on a double tap', async () => {
     const app = createTestApp();
-    app.server.handlers.delete_event = () => new Promise(() => {});
+    holdRequests(app.server, 'delete_event');
     await askToDeleteOwnCleaning(app);
 
     await pressControl('Delete');
@@ -61,8 +61,7 @@ it('sends one request on a double tap', async () => {
 
 it('gives the reason when the 24 hours have passed', async () => {
     const app = createTestApp();
-    app.server.handlers.delete_event = () =>
-        Promise.reject(new HttpError(403, 'deletion_not_allowed'));
+    refuseRequests(app.server, 'delete_event', {status: 403, code: 'deletion_not_allowed'});
     await askToDeleteOwnCleaning(app);
 
     await pressControl('Delete');

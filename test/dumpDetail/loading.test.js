@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
 import {advanceTime, createTestApp, pressControl} from '../support/createTestApp';
+import {STALE_TIME_MS} from '../support/durations';
+import {holdRequests} from '../support/serverControls';
 
 const REMOVED_TITLE = 'This dump is not on the map';
-const STALE_TIME_MS = 60_000;
 
 const cacheStaleDump = async app => {
     const dump = app.server.addDump();
@@ -14,7 +15,7 @@ const cacheStaleDump = async app => {
 
 it('shows a skeleton while the dump loads', async () => {
     const app = createTestApp();
-    app.server.handlers.get_dump = () => new Promise(() => {});
+    holdRequests(app.server, 'get_dump');
 
     await app.launch('DumpDetail', {dumpId: randomUUID()});
 

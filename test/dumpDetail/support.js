@@ -1,10 +1,9 @@
 import {advanceTime, pressControl} from '../support/createTestApp';
-
-const SHEET_ANIMATION_MS = 1_000;
+import {TRANSITION_MS} from '../support/durations';
 
 /** Opens the menu of the event titled eventTitle, and presses the option named optionName. */
 export const chooseEventOption = async (eventTitle, optionName) => {
     await pressControl(new RegExp(`^Options: ${eventTitle}`));
     await pressControl(optionName);
-    await advanceTime(SHEET_ANIMATION_MS);
+    await advanceTime(TRANSITION_MS);
 };

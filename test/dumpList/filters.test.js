@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {lightColors} from '../../screens/components';
 import {advanceTime, createTestApp, enterText, pressControl} from '../support/createTestApp';
-import {getLastQuery, launchFromMap, listRowTitles} from './support';
+import {TRANSITION_MS} from '../support/durations';
+import {getLastQuery} from '../support/serverControls';
+import {launchFromMap, listRowTitles} from './support';
 
-const SHEET_ANIMATION_MS = 1_000;
-
-const launchList = async () => {
+const launchMixedList = async () => {
     const app = createTestApp();
     app.server.addDump({placeName: 'Dump 1', types: ['hazardous'], size: 'car'});
     app.server.addDump({placeName: 'Dump 2', status: 'cleaned'});
@@ -20,7 +20,7 @@ const applyFilters = async (...names) => {
         await pressControl(name, 'checkbox');
     }
     await pressControl(/^(Show \d+ dumps?|Done)$/);
-    await advanceTime(SHEET_ANIMATION_MS);
+    await advanceTime(TRANSITION_MS);
 };
 
 const chooseCountry = async name => {
@@ -31,7 +31,7 @@ const chooseCountry = async name => {
 };
 
 it('filters by status', async () => {
-    await launchList();
+    await launchMixedList();
 
     await pressControl('Cleaned', 'radio');
 
@@ -39,7 +39,7 @@ it('filters by status', async () => {
 });
 
 it.each(['Hazardous', 'Car load'])('filters by %s', async name => {
-    await launchList();
+    await launchMixedList();
 
     await applyFilters(name);
 
@@ -47,7 +47,7 @@ it.each(['Hazardous', 'Car load'])('filters by %s', async name => {
 });
 
 it('sends types and sizes comma-separated', async () => {
-    const app = await launchList();
+    const app = await launchMixedList();
 
     await applyFilters('Glass', 'Hazardous', 'Bag', 'Car load');
 
@@ -58,7 +58,7 @@ it('sends types and sizes comma-separated', async () => {
 });
 
 it("counts the matches on the sheet's button", async () => {
-    await launchList();
+    await launchMixedList();
     await pressControl('Filters');
 
     await pressControl('Plastic', 'checkbox');
@@ -67,7 +67,7 @@ it("counts the matches on the sheet's button", async () => {
 });
 
 it('shows the hazardous filter in amber', async () => {
-    await launchList();
+    await launchMixedList();
 
     await applyFilters('Hazardous', 'Handful');
 
@@ -75,7 +75,7 @@ it('shows the hazardous filter in amber', async () => {
 });
 
 it('removes the filter of a pressed chip', async () => {
-    const app = await launchList();
+    const app = await launchMixedList();
     await applyFilters('Glass', 'Hazardous');
 
     await pressControl('Remove filter: Glass');
@@ -84,7 +84,7 @@ it('removes the filter of a pressed chip', async () => {
 });
 
 it.each(['Clear all', 'Clear filters'])('lists every dump again after "%s"', async name => {
-    await launchList();
+    await launchMixedList();
     await applyFilters('Glass', 'Handful');
 
     await pressControl(name);
@@ -93,7 +93,7 @@ it.each(['Clear all', 'Clear filters'])('lists every dump again after "%s"', asy
 });
 
 it('searches a country in place of the map area', async () => {
-    const app = await launchList();
+    const app = await launchMixedList();
 
     await chooseCountry('Austria');
 
@@ -102,7 +102,7 @@ it('searches a country in place of the map area', async () => {
 });
 
 it('returns to the map area when the country is removed', async () => {
-    await launchList();
+    await launchMixedList();
     await chooseCountry('Austria');
 
     await pressControl('Remove filter: Austria');

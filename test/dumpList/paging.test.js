@@ -1,23 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {createTestApp, pressControl} from '../support/createTestApp';
-import {
-    addNumberedDumps,
-    getRefreshControl,
-    holdRequests,
-    launchFromMap,
-    listRowTitles,
-    pullToRefresh,
-    scrollToRow
-} from './support';
+import {pressControl} from '../support/createTestApp';
+import {holdRequests} from '../support/serverControls';
+import {getRefreshControl, launchList, listRowTitles, pullToRefresh, scrollToRow} from './support';
 
 const END_OF_FIRST_PAGE = 24;
-
-const launchList = async dumpCount => {
-    const app = createTestApp();
-    addNumberedDumps(app.server, dumpCount);
-    await launchFromMap(app, 'DumpList');
-    return app;
-};
 
 describe('loading more', () => {
     it('appends the next page near the end of the list', async () => {

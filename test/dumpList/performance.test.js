@@ -2,16 +2,9 @@ import {act, screen} from '@testing-library/react-native';
 import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
 import * as runtimeModule from '../../runtime/startRuntime';
 import * as dumpTitleModule from '../../utils/getDumpTitle';
-import {createTestApp, navigateTo, pressControl, settleUpdates} from '../support/createTestApp';
-import {
-    addNumberedDumps,
-    getLastQuery,
-    launchFromMap,
-    panMap,
-    pullToRefresh,
-    scrollToRow,
-    VIEWPORT
-} from './support';
+import {navigateTo, pressControl, settleUpdates} from '../support/createTestApp';
+import {getLastQuery} from '../support/serverControls';
+import {launchList, panMap, pullToRefresh, scrollToRow, VIEWPORT} from './support';
 
 const PAGE_SIZE = 30;
 const MOVED_POSITION = {lat: 48.2, lng: 17.2};
@@ -20,13 +13,6 @@ const PANNED_VIEWPORT = {...VIEWPORT, bounds: {...VIEWPORT.bounds, east: 17.4}};
 // Every render of a row calls getDumpTitle.
 const rowRenderSpy = jest.spyOn(dumpTitleModule, 'getDumpTitle');
 const startRuntimeSpy = jest.spyOn(runtimeModule, 'startRuntime');
-
-const launchList = async dumpCount => {
-    const app = createTestApp();
-    addNumberedDumps(app.server, dumpCount);
-    await launchFromMap(app, 'DumpList');
-    return app;
-};
 
 const countRowRenders = async runAction => {
     rowRenderSpy.mockClear();

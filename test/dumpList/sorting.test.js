@@ -1,29 +1,23 @@
 import {screen} from '@testing-library/react-native';
 import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
 import {createTestApp, pressControl} from '../support/createTestApp';
-import {addNumberedDumps, getLastQuery, launchFromMap, listRowTitles, VIEWPORT} from './support';
-
-const launchList = async device => {
-    const app = createTestApp({device});
-    addNumberedDumps(app.server, 3);
-    await launchFromMap(app, 'DumpList');
-    return app;
-};
+import {getLastQuery} from '../support/serverControls';
+import {launchList, listRowTitles, VIEWPORT} from './support';
 
 it('lists the nearest dump first', async () => {
-    await launchList();
+    await launchList(3);
 
     expect(listRowTitles()).toEqual(['Dump 1', 'Dump 2', 'Dump 3']);
 });
 
 it("shows each dump's distance from the user", async () => {
-    await launchList();
+    await launchList(3);
 
     expect(screen.getByRole('button', {name: /Dump 1/})).toHaveTextContent(/111 m/);
 });
 
 it('lists the newest dump first after the sort is toggled', async () => {
-    await launchList();
+    await launchList(3);
 
     await pressControl('Nearest first');
 
@@ -31,14 +25,14 @@ it('lists the newest dump first after the sort is toggled', async () => {
 });
 
 it('measures from the map centre, and says so, without a location', async () => {
-    const app = await launchList({locationPermission: 'denied'});
+    const app = await launchList(3, {device: {locationPermission: 'denied'}});
 
     expect(getLastQuery(app.server, 'list_dumps')).toMatchObject(VIEWPORT.center);
     expect(screen.getByText('Distances are from the map centre.')).toBeOnTheScreen();
 });
 
 it('measures from the user once the permission is granted', async () => {
-    const app = await launchList({locationPermission: 'undetermined'});
+    const app = await launchList(3, {device: {locationPermission: 'undetermined'}});
 
     await pressControl('Use my location');
 
@@ -46,7 +40,7 @@ it('measures from the user once the permission is granted', async () => {
 });
 
 it('links to the system settings when the permission is denied', async () => {
-    const app = await launchList({locationPermission: 'denied'});
+    const app = await launchList(3, {device: {locationPermission: 'denied'}});
 
     await pressControl('Open settings');
 

@@ -1,11 +1,10 @@
 import {screen, within} from '@testing-library/react-native';
 import {navigationRef} from '../../routes';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {getLastQuery, holdRequests} from '../support/serverControls';
 import {
     addNumberedDumps,
     exceedExportLimit,
-    getLastQuery,
-    holdRequests,
     launchFromMap,
     listRowTitles,
     VIEWPORT_BBOX

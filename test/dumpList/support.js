@@ -1,6 +1,7 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
-import {advanceTime, navigateTo, settleUpdates} from '../support/createTestApp';
+import {fireMapEvent} from '../map/support';
+import {advanceTime, createTestApp, navigateTo, settleUpdates} from '../support/createTestApp';
 
 // FlashList's Jest set-up measures every row as this high.
 const ROW_HEIGHT = 100;
@@ -24,10 +25,7 @@ export const addNumberedDumps = (server, count) =>
         })
     );
 
-export const panMap = async viewport => {
-    await fireEventAsync(screen.getByTestId('map'), 'viewportChange', viewport);
-    await settleUpdates();
-};
+export const panMap = viewport => fireMapEvent('viewportChange', viewport);
 
 /** Launches the app, lets the map settle on viewport, and opens the route. */
 export const launchFromMap = async (app, routeName, viewport = VIEWPORT) => {
@@ -35,12 +33,6 @@ export const launchFromMap = async (app, routeName, viewport = VIEWPORT) => {
     await panMap(viewport);
     await navigateTo(routeName);
     await advanceTime(FRAME_DURATION_MS);
-};
-
-export const getLastQuery = (server, operationId) => server.listRequests(operationId).at(-1).query;
-
-export const holdRequests = (server, operationId) => {
-    server.handlers[operationId] = () => new Promise(() => {});
 };
 
 export const exceedExportLimit = server => {
@@ -69,4 +61,11 @@ export const pullToRefresh = async () => {
         getRefreshControl().props.onRefresh();
     });
     await settleUpdates();
+};
+
+export const launchList = async (dumpCount, appOptions) => {
+    const app = createTestApp(appOptions);
+    addNumberedDumps(app.server, dumpCount);
+    await launchFromMap(app, 'DumpList');
+    return app;
 };

@@ -6,9 +6,6 @@ const BACKOFF_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 
 const getList = page => page.getByTestId('activity-list');
 
-const listDumpsAt = async (api, position) =>
-    (await api.sendRequest('post', '/dumps/check', {params: position})).items;
-
 const reportAndOpenActivity = async ({app, t}) => {
     await app.pressControl('Activity', 'tab');
     await app.pressControl('Report a dump');
@@ -48,7 +45,7 @@ test('acceptance check 9: a report fails after 5 server errors, and Retry sends 
     await app.pressControl('Retry');
 
     await expect(getList(page).getByText('Sent', {exact: true})).toBeVisible();
-    expect(await listDumpsAt(api, emptySite)).toHaveLength(1);
+    expect(await api.listDumpsAt(emptySite)).toHaveLength(1);
 });
 
 test('a signed-out reporter deletes their own report', async ({app, api, emptySite, t}) => {
@@ -61,5 +58,5 @@ test('a signed-out reporter deletes their own report', async ({app, api, emptySi
     await app.pressControl('Delete');
 
     await expect(app.getByText('Nothing yet – report your first dump')).toBeVisible();
-    expect(await listDumpsAt(api, emptySite)).toEqual([]);
+    expect(await api.listDumpsAt(emptySite)).toEqual([]);
 });

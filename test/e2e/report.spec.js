@@ -8,12 +8,9 @@ import {
     submitUpdate
 } from './support/reportFlow';
 
-const listDumpsAt = async (api, {lat, lng}) =>
-    (await api.sendRequest('post', '/dumps/check', {params: {lat, lng}})).items;
-
 const waitForDumpAt = async (api, position) => {
-    await expect.poll(() => listDumpsAt(api, position)).toHaveLength(1);
-    const [{id}] = await listDumpsAt(api, position);
+    await expect.poll(() => api.listDumpsAt(position)).toHaveLength(1);
+    const [{id}] = await api.listDumpsAt(position);
     return api.getDump(id);
 };
 

@@ -1,6 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
-import {getLastQuery} from '../dumpList/support';
 import {pressControl, settleUpdates} from '../support/createTestApp';
+import {getLastQuery} from '../support/serverControls';
 import {launchExport} from './support';
 
 const launchWithDateRange = async options => {

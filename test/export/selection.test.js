@@ -1,17 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {
-    exceedExportLimit,
-    getLastQuery,
-    holdRequests,
-    launchFromMap,
-    VIEWPORT,
-    VIEWPORT_BBOX
-} from '../dumpList/support';
+import {exceedExportLimit, launchFromMap, VIEWPORT, VIEWPORT_BBOX} from '../dumpList/support';
+import {listFeatures} from '../map/support';
 import {enterText, pressControl} from '../support/createTestApp';
+import {getLastQuery, holdRequests} from '../support/serverControls';
 import {createExportApp, launchExport} from './support';
-
-const listMapFeatures = sourceId =>
-    screen.getByTestId('map').props.sources.find(source => source.id === sourceId).data.features;
 
 describe('area', () => {
     it('exports the map area at any time by default', async () => {
@@ -52,7 +44,7 @@ describe('area', () => {
 
         await launchFromMap(createExportApp(), 'Export', {...VIEWPORT, bounds});
 
-        const [ring] = listMapFeatures('bounds')[0].geometry.coordinates;
+        const [ring] = listFeatures('bounds')[0].geometry.coordinates;
         expect(ring.map(([lng]) => lng)).toEqual([179, 181, 181, 179, 179]);
     });
 
@@ -62,7 +54,7 @@ describe('area', () => {
 
         await launchFromMap(app, 'Export');
 
-        expect(listMapFeatures('dumps')).toHaveLength(3);
+        expect(listFeatures('dumps')).toHaveLength(3);
     });
 });
 

@@ -1,6 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
-import {getLastQuery, holdRequests} from '../dumpList/support';
 import {pressControl, settleUpdates} from '../support/createTestApp';
+import {getLastQuery, holdRequests} from '../support/serverControls';
 import {launchExport} from './support';
 
 const chooseFormat = async name => {

@@ -2,9 +2,9 @@ import {act, screen} from '@testing-library/react-native';
 import {formatBbox} from '../../utils/geography';
 import {expandBoundsToTiles} from '../../utils/tiles';
 import {advanceTime, createTestApp, settleUpdates} from '../support/createTestApp';
+import {delayResponses} from '../support/serverControls';
 import {
     buildPhoneViewport,
-    delayResponses,
     launchMap,
     listPinStatuses,
     pressFirstPin,
@@ -104,7 +104,7 @@ describe('a change', () => {
 
     it('is not lost to a request that was already in flight', async () => {
         const {app, dump} = await launchConnectedApp();
-        delayResponses(app, 'get_tile', 2_000);
+        delayResponses(app.server, 'get_tile', 2_000);
         await showViewport({zoom: 10});
         app.server.addEvent(dump, {kind: 'cleaned'});
 
@@ -130,7 +130,7 @@ describe('a busy area', () => {
 
     it('lets a request complete that is slower than the changes', async () => {
         const {app, dump} = await launchConnectedApp();
-        delayResponses(app, 'get_tile', 3_000);
+        delayResponses(app.server, 'get_tile', 3_000);
         app.server.addEvent(dump, {kind: 'cleaned'});
 
         for (let index = 0; index < 8; index++) {

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime, createTestApp, pressControl} from '../support/createTestApp';
-import {delayResponses, launchMap, listFeatures, listPinStatuses, showViewport} from './support';
+import {delayResponses} from '../support/serverControls';
+import {launchMap, listFeatures, listPinStatuses, showViewport} from './support';
 
 const EMPTY_HINT = 'No dumps here yet – be the first to report';
 const CACHED_NOTICE = 'Could not refresh. Showing saved data.';
@@ -60,7 +61,7 @@ describe('tiles without data', () => {
     it('draws each dump of a cached ancestor once while the tiles load', async () => {
         const app = createAppWithDumps('reported');
         await launchMap(app, {zoom: 8});
-        delayResponses(app, 'get_tile', 5_000);
+        delayResponses(app.server, 'get_tile', 5_000);
 
         await showViewport({zoom: 13});
 
@@ -93,7 +94,7 @@ describe('tiles without data', () => {
 describe('hints', () => {
     it('shows the loading hint, not the empty hint, before the answer', async () => {
         const app = createTestApp();
-        delayResponses(app, 'get_tile', 5_000);
+        delayResponses(app.server, 'get_tile', 5_000);
 
         await launchMap(app);
 

@@ -4,14 +4,8 @@ import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
 import {buildPointFeature} from '../../screens/components/map';
 import {MAX_MAP_ZOOM} from '../../utils/viewports';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
-import {
-    delayResponses,
-    fireMapEvent,
-    getMap,
-    launchMap,
-    listFeatures,
-    pressFirstPin
-} from './support';
+import {delayResponses} from '../support/serverControls';
+import {fireMapEvent, getMap, launchMap, listFeatures, pressFirstPin} from './support';
 
 const queryCard = () => screen.queryByRole('button', {name: /Willow Lane/});
 
@@ -79,7 +73,7 @@ describe('the preview card', () => {
 
     it('shows a skeleton while the dump loads', async () => {
         const app = await launchWithDump();
-        delayResponses(app, 'get_dump', 5_000);
+        delayResponses(app.server, 'get_dump', 5_000);
 
         await pressFirstPin();
 

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {FAILED_FIELDS} from '../support/buildQueuedAction';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {delayResponses, refuseRequests} from '../support/serverControls';
 import {storeQueuedAction} from '../support/storeQueuedAction';
-import {HttpError} from '../standInServer/HttpError';
-import {delayResponses, launchMap, listFeatures, listPinStatuses, pressFirstPin} from './support';
+import {launchMap, listFeatures, listPinStatuses, pressFirstPin} from './support';
 
 const launchWithActions = async (app, ...fieldsList) => {
     for (const fields of fieldsList) {
@@ -25,7 +25,7 @@ describe('the banner', () => {
 
     it('shows that a report is being sent', async () => {
         const app = createTestApp();
-        delayResponses(app, 'upload_photo', 5_000);
+        delayResponses(app.server, 'upload_photo', 5_000);
 
         await launchWithActions(app, {});
 
@@ -50,9 +50,7 @@ describe('the banner', () => {
 
     it('names the hourly limit', async () => {
         const app = createTestApp();
-        app.server.handlers.upload_photo = () => {
-            throw new HttpError(429, 'limit_reached');
-        };
+        refuseRequests(app.server, 'upload_photo', {status: 429, code: 'limit_reached'});
 
         await launchWithActions(app, {});
 

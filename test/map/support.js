@@ -35,12 +35,3 @@ export const listPinStatuses = () => listFeatures('dumps').map(({properties}) =>
 
 export const pressFirstPin = (sourceId = 'dumps') =>
     fireMapEvent('press', listFeatures(sourceId)[0]);
-
-/** Makes the stand-in server read its data at once, and answer operationId after delayMs. */
-export const delayResponses = ({server}, operationId, delayMs) => {
-    const handleRequest = server.handlers[operationId];
-    server.handlers[operationId] = request => {
-        const response = handleRequest(request);
-        return new Promise(resolve => setTimeout(resolve, delayMs, response));
-    };
-};

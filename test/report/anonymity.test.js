@@ -1,12 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
-import {navigationRef} from '../../routes';
-import {
-    createTestApp,
-    enterText,
-    getRouteName,
-    pressControl,
-    settleUpdates
-} from '../support/createTestApp';
+import {screen} from '@testing-library/react-native';
+import {createTestApp, enterText, getRouteName, pressControl} from '../support/createTestApp';
 import {
     buildPositionToNorth,
     fillReport,
@@ -17,8 +10,7 @@ import {
 
 const closeSignIn = async () => {
     expect(getRouteName()).toBe('SignIn');
-    await act(async () => navigationRef.goBack());
-    await settleUpdates();
+    await pressControl('Close');
 };
 
 it('forces anonymity on while signed out', async () => {

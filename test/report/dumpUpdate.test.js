@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createTestApp, enterText, pressControl} from '../support/createTestApp';
+import {holdRequests} from '../support/serverControls';
 import {listSentActions, takePhoto} from './support';
 
 const arrangeForm = (kind, dumpFields) => {
@@ -76,7 +77,7 @@ it('works offline from the cached dump', async () => {
 
 it('shows a skeleton while the dump loads', async () => {
     const {app, params} = arrangeForm('update');
-    app.server.handlers.get_dump = () => new Promise(() => {});
+    holdRequests(app.server, 'get_dump');
 
     await app.launch('DumpUpdate', params);
 

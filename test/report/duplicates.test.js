@@ -6,6 +6,7 @@ import {
     pressControl,
     settleUpdates
 } from '../support/createTestApp';
+import {TRANSITION_MS} from '../support/durations';
 import {
     buildPositionToNorth,
     dragPinMap,
@@ -86,7 +87,7 @@ it('returns from the update to a new report', async () => {
 it('leaves the decision to the server when the sheet is closed without an answer', async () => {
     const {app} = await launchNearDumps([10]);
     await pressControl('Dismiss');
-    await advanceTime(1_000);
+    await advanceTime(TRANSITION_MS);
 
     await submitReport();
 

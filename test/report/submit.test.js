@@ -8,6 +8,7 @@ import {
     pressControl,
     settleUpdates
 } from '../support/createTestApp';
+import {holdRequests} from '../support/serverControls';
 import {fillReport, launchReportForm, listSentActions, submitReport, takePhoto} from './support';
 
 describe('Submit', () => {
@@ -34,8 +35,8 @@ describe('Submit', () => {
 
     it('returns to Map with "Saved" while the server has not answered', async () => {
         const app = createTestApp();
-        app.server.handlers.check_duplicates = () => new Promise(() => {});
-        app.server.handlers.upload_photo = () => new Promise(() => {});
+        holdRequests(app.server, 'check_duplicates');
+        holdRequests(app.server, 'upload_photo');
         await app.launch('Report');
 
         await submitReport();

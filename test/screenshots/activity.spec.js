@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {API_URL} from '../e2e/support/addresses';
+import {abortRequests, holdRequests} from '../e2e/support/requestControls';
 import {seedQueue} from '../e2e/support/seedQueue';
 import {FAILED_FIELDS} from '../support/buildQueuedAction';
-import {defineState, expect} from './defineState';
+import {defineState, expect, waitForText} from './defineState';
 
 const ACTIVITY_URL = `${API_URL}/me/activity*`;
 const HOUR_MS = 3_600_000;
@@ -15,10 +16,8 @@ const openActivity = async ({page, app, api, t}, {login, device, actions} = {}) 
     await app.pressControl(t('tabs.Activity'), 'tab');
 };
 
-const waitForText = ({app, t}, key) => expect(app.getByText(t(key)).last()).toBeVisible();
-
 defineState('activity-skeleton', async fixtures => {
-    await fixtures.page.route(ACTIVITY_URL, () => {});
+    await holdRequests(fixtures.page, ACTIVITY_URL);
     await openActivity(fixtures, {login: 'demo'});
     await expect(fixtures.page.getByRole('progressbar')).toBeVisible();
 });
@@ -44,7 +43,7 @@ defineState(
 defineState(
     'activity-sending-and-failed',
     async fixtures => {
-        await fixtures.page.route(`${API_URL}/photos`, () => {});
+        await holdRequests(fixtures.page, `${API_URL}/photos`);
         const actions = [
             {picture: 'tyres'},
             {picture: 'rubble', placeName: 'Old Quarry', ...FAILED_FIELDS}
@@ -98,7 +97,7 @@ defineState('activity-cached', async fixtures => {
 });
 
 defineState('activity-error', async fixtures => {
-    await fixtures.page.route(ACTIVITY_URL, route => route.abort());
+    await abortRequests(fixtures.page, ACTIVITY_URL);
     await openActivity(fixtures, {login: 'demo'});
     await waitForText(fixtures, 'activity.loadFailed');
 });

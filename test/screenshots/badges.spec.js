@@ -1,4 +1,5 @@
 import {submitReport} from '../e2e/support/reportFlow';
+import {holdRequests} from '../e2e/support/requestControls';
 import {defineState, expect} from './defineState';
 
 const openBadges = async ({app, t}, launchOptions) => {
@@ -53,7 +54,7 @@ defineState('badges-signed-out', async ({app, t}) => {
 });
 
 defineState('badges-skeleton', async ({page, app, t}) => {
-    await page.route('**/badges', () => {});
+    await holdRequests(page, '**/badges');
     await openBadges({app, t});
     await expect(page.getByTestId('badge-row').first()).toBeVisible();
 });

@@ -33,4 +33,6 @@ export const defineState = (name, reachState, {isMain = false} = {}) =>
         expect(await listSeriousViolations(page)).toEqual([]);
     });
 
+export const waitForText = ({app, t}, key) => expect(app.getByText(t(key)).last()).toBeVisible();
+
 export {expect};

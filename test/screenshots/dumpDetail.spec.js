@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {API_URL} from '../e2e/support/addresses';
+import {abortRequests, holdRequests} from '../e2e/support/requestControls';
 import {seedQueue} from '../e2e/support/seedQueue';
 import {defineState, expect} from './defineState';
 
@@ -45,7 +46,7 @@ const openFlagSheet = async fixtures => {
 };
 
 defineState('dumpDetail-skeleton', async ({page, app, t}) => {
-    await page.route(`${API_URL}/dumps/*`, () => {});
+    await holdRequests(page, `${API_URL}/dumps/*`);
     await app.launch({path: `/dumps/${randomUUID()}`});
     await expect(page.getByRole('progressbar', {name: t('common.loading')})).toBeVisible();
 });
@@ -78,7 +79,7 @@ defineState('dumpDetail-viewer-zoomed', async fixtures => {
 
 defineState('dumpDetail-viewer-error', async fixtures => {
     const {page, app, t} = fixtures;
-    await page.route(`${API_URL}/photos/*`, route => route.abort());
+    await abortRequests(page, `${API_URL}/photos/*`);
     await openViewer(fixtures, 'Willow Lane');
     await expect(app.getByText(t('dumpDetail.viewer.loadFailed'))).toBeVisible();
 });
@@ -86,7 +87,7 @@ defineState('dumpDetail-viewer-error', async fixtures => {
 defineState('dumpDetail-pending', async fixtures => {
     const {page, app, api, emptySite, t} = fixtures;
     const {dumpId} = await api.reportDump(emptySite);
-    await page.route(`${API_URL}/photos`, route => route.abort());
+    await abortRequests(page, `${API_URL}/photos`);
     await openDump(fixtures, dumpId);
     await seedQueue(page, [{picture: 'sofa', kind: 'update', payload: {dumpId}}]);
     await expect(app.getByText(t('activity.syncState.pending'))).toBeVisible();
@@ -116,7 +117,7 @@ defineState('dumpDetail-flag', openFlagSheet, {isMain: true});
 
 defineState('dumpDetail-flag-failed', async fixtures => {
     const {page, app, t} = fixtures;
-    await page.route(`${API_URL}/events/*/flags`, route => route.abort());
+    await abortRequests(page, `${API_URL}/events/*/flags`);
     await openFlagSheet(fixtures);
     await app.pressControl(t('dumpDetail.flag.send'));
     await expect(page.getByRole('alert')).toBeVisible();

@@ -1,4 +1,5 @@
 import {waitForMapIdle} from '../e2e/support/mapFeatures';
+import {abortRequests, holdRequests} from '../e2e/support/requestControls';
 import {defineState, expect} from './defineState';
 
 const ANY_PAGE_URL = /\/dumps\?/;
@@ -46,7 +47,7 @@ const openCountryPicker = async ({app, page, t}) => {
 };
 
 defineState('list-skeleton', async ({app, page, t}) => {
-    await page.route(ANY_PAGE_URL, () => {});
+    await holdRequests(page, ANY_PAGE_URL);
     await openList({app, page, t});
     await expect(page.getByRole('progressbar')).toBeVisible();
 });
@@ -102,13 +103,13 @@ defineState('list-no-map', async ({app, page, t}) => {
 });
 
 defineState('list-loading-more', async ({app, page, t}) => {
-    await page.route(NEXT_PAGE_URL, () => {});
+    await holdRequests(page, NEXT_PAGE_URL);
     await openList({app, page, t}, {hasMap: false});
     await scrollToEnd(page, page.getByRole('progressbar'));
 });
 
 defineState('list-loading-more-failed', async ({app, page, t}) => {
-    await page.route(NEXT_PAGE_URL, route => route.abort());
+    await abortRequests(page, NEXT_PAGE_URL);
     await openList({app, page, t}, {hasMap: false});
     await scrollToEnd(page, page.getByRole('button', {name: 'Retry'}));
 });

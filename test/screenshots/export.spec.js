@@ -1,4 +1,5 @@
 import {waitForMapIdle} from '../e2e/support/mapFeatures';
+import {abortRequests, holdRequests} from '../e2e/support/requestControls';
 import {defineState, expect} from './defineState';
 
 const FILE_URL = /\/export\.csv/;
@@ -86,7 +87,7 @@ defineState(
 );
 
 defineState('export-working', async ({app, page, t}) => {
-    await page.route(FILE_URL, () => {});
+    await holdRequests(page, FILE_URL);
     await openExport({app, page, t});
     await app.pressControl(SUBMIT_LABEL);
     await expect(app.getByText(t('export.working'))).toBeVisible();
@@ -98,7 +99,7 @@ defineState('export-offline', async ({app, page, t}) => {
 });
 
 defineState('export-error', async ({app, page, t}) => {
-    await page.route(FILE_URL, route => route.abort());
+    await abortRequests(page, FILE_URL);
     await openExport({app, page, t});
     await app.pressControl(SUBMIT_LABEL);
     await expect(app.getByText(t('errors.network'))).toBeVisible();

@@ -6,11 +6,10 @@ import {
     waitForPendingPin,
     waitForPin
 } from '../e2e/support/mapFeatures';
+import {holdRequests} from '../e2e/support/requestControls';
 import {seedQueue} from '../e2e/support/seedQueue';
 import {FAILED_FIELDS} from '../support/buildQueuedAction';
 import {defineState, expect} from './defineState';
-
-const holdRequests = (page, pattern) => page.route(pattern, () => {});
 
 const launchInTown = async ({app, page}) => {
     await app.launch();

@@ -6,13 +6,10 @@ import {
     submitReport,
     takePhoto
 } from '../e2e/support/reportFlow';
-import {defineState, expect} from './defineState';
+import {defineState, expect, waitForText} from './defineState';
 
 const MAIN = {isMain: true};
 const NOTE = 'Tyres and bags behind the garages, next to the footpath.';
-
-const waitForText = ({app, t}, key, values) =>
-    expect(app.getByText(t(key, values)).last()).toBeVisible();
 
 const scrollToAnonymity = ({page}) => page.getByRole('switch').scrollIntoViewIfNeeded();
 

@@ -1,4 +1,5 @@
 import {fillField, openSignIn, submitCredentials} from '../e2e/support/accountFlow';
+import {holdRequests} from '../e2e/support/requestControls';
 import {defineState, expect} from './defineState';
 
 const CREDENTIALS = {email: 'name@example.org', password: 'not my password'};
@@ -70,7 +71,7 @@ defineState('signIn-facebook-failed', async ({app, t}) => {
 });
 
 defineState('signIn-working', async ({page, app, t}) => {
-    await page.route('**/auth/login', () => {});
+    await holdRequests(page, '**/auth/login');
     await openSignIn({app, t});
     await submitCredentials(app, CREDENTIALS);
     await expect(page.getByRole('button', {name: 'Sign in', exact: true})).toBeDisabled();

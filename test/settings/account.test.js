@@ -1,13 +1,14 @@
 import {screen} from '@testing-library/react-native';
-import {readStoredUser, storeOwnReport} from '../support/accountFlow';
+import {readStoredUser} from '../support/accountFlow';
 import {createTestApp, enterText, getRouteName, pressControl} from '../support/createTestApp';
+import {storeOwnReport} from '../support/storeQueuedAction';
 
 const openSettings = async ({hasUnsentReport, ...options} = {}) => {
     const app = createTestApp({isSignedIn: true, ...options});
     if (hasUnsentReport) {
         await storeOwnReport(app);
     }
-    await app.launch('Tabs', {screen: 'Settings'});
+    await app.launch('Settings');
     return app;
 };
 

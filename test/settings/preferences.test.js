@@ -1,16 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime, createTestApp, pressControl} from '../support/createTestApp';
+import {TRANSITION_MS} from '../support/durations';
 
 const openSettings = async options => {
     const app = createTestApp(options);
-    await app.launch('Tabs', {screen: 'Settings'});
+    await app.launch('Settings');
     return app;
 };
 
 const chooseOption = async (rowName, optionName) => {
     await pressControl(rowName);
     await pressControl(optionName, 'radio');
-    await advanceTime(2_000);
+    await advanceTime(TRANSITION_MS);
 };
 
 const storeHiddenAuthor = async ({settings}) => {
@@ -51,7 +52,7 @@ it.each([
     const app = await openSettings();
     await chooseOption(rowName, optionName);
 
-    await app.restart('Tabs', {screen: 'Settings'});
+    await app.restart('Settings');
 
     expect(screen.getByText(optionName)).toBeOnTheScreen();
 });
@@ -84,7 +85,7 @@ it('has no row for hidden entries while nothing is hidden', async () => {
 it('clears the hidden entries, and with them their row', async () => {
     const app = createTestApp();
     await storeHiddenAuthor(app.services.storage);
-    await app.launch('Tabs', {screen: 'Settings'});
+    await app.launch('Settings');
 
     await pressControl('Show hidden entries');
 

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {storeOwnReport, submitCredentials} from '../support/accountFlow';
+import {submitCredentials} from '../support/accountFlow';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {storeOwnReport} from '../support/storeQueuedAction';
 
 const expireTokenWithTwoActionsQueued = async () => {
     const app = createTestApp({isSignedIn: true, device: {isAirplaneMode: true}});

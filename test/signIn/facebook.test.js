@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {HttpError} from '../standInServer/HttpError';
 import {createTestApp, pressControl} from '../support/createTestApp';
+import {refuseRequests} from '../support/serverControls';
 
 const continueWithFacebook = async app => {
     await app.launch('SignIn');
@@ -34,9 +34,7 @@ it.each([
 
 it('explains a token that the server refuses', async () => {
     const app = createTestApp();
-    app.server.handlers.log_in_with_facebook = () => {
-        throw new HttpError(401, 'facebook_rejected');
-    };
+    refuseRequests(app.server, 'log_in_with_facebook', {status: 401, code: 'facebook_rejected'});
 
     await continueWithFacebook(app);
 

@@ -8,6 +8,7 @@ import {
     pressControl,
     settleUpdates
 } from '../support/createTestApp';
+import {holdRequests} from '../support/serverControls';
 
 const openSignIn = async params => {
     const app = createTestApp();
@@ -113,7 +114,7 @@ it('focuses the first invalid field on submit', async () => {
 
 it('marks the button busy while the server has not answered', async () => {
     const app = await openSignIn();
-    app.server.handlers.log_in = () => new Promise(() => {});
+    holdRequests(app.server, 'log_in');
 
     await submitCredentials();
 

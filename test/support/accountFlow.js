@@ -1,6 +1,5 @@
 import {PASSWORD} from '../standInServer/createDatabase';
 import {enterText, pressControl} from './createTestApp';
-import {storeQueuedAction} from './storeQueuedAction';
 
 export const enterCredentials = async ({email = 'jana@example.org', password = PASSWORD} = {}) => {
     await enterText('E-mail', email);
@@ -14,10 +13,3 @@ export const submitCredentials = async credentials => {
 
 export const readStoredUser = async app =>
     JSON.parse(await app.services.keychain.readSecret())?.user ?? null;
-
-/** Stores an unsent report in the name of app.user. Call it before app.launch. */
-export const storeOwnReport = app =>
-    storeQueuedAction(app, {
-        ownerId: app.user.id,
-        payload: {size: 'bag', types: ['plastic'], anonymous: false}
-    });

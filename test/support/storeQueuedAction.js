@@ -10,3 +10,10 @@ export const storeQueuedAction = async ({services}, fields) => {
     await writeRecord(services.storage.queue, action);
     return action;
 };
+
+/** Stores an unsent report in the name of app.user. Call it before app.launch. */
+export const storeOwnReport = app =>
+    storeQueuedAction(app, {
+        ownerId: app.user.id,
+        payload: {size: 'bag', types: ['plastic'], anonymous: false}
+    });

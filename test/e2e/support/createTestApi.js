@@ -50,6 +50,9 @@ export const createTestApi = baseURL => {
                 session ?? (await createAccount())
             ),
         getDump: dumpId => sendRequest('get', `/dumps/${dumpId}`),
+        listDumpsAt: async ({lat, lng}) =>
+            (await sendRequest('post', '/dumps/check', {params: {lat, lng}})).items,
+
         findDemoDump: async placeName => {
             const {features} = await sendRequest('get', '/export.geojson');
             const feature = features.find(({properties}) => properties.place_name === placeName);
