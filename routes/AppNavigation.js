@@ -1,9 +1,10 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {selectExpiredUser, selectSettings} from '../reducers';
+import {selectSettings} from '../reducers';
 import {LaunchScreen} from '../screens';
 import {useTheme} from '../screens/components';
+import ExpiredSessionRedirect from './ExpiredSessionRedirect';
 import {navigationRef} from './navigationRef';
 import RootNavigator from './RootNavigator';
 
@@ -25,16 +26,9 @@ const buildNavigationTheme = ({colorScheme, colors}) => ({
 const AppNavigation = () => {
     const theme = useTheme();
     const {hasCompletedOnboarding} = useSelector(selectSettings);
-    const expiredUser = useSelector(selectExpiredUser);
     const [isReady, setIsReady] = useState(false);
     const linking = useMemo(() => buildLinking(hasCompletedOnboarding), [hasCompletedOnboarding]);
     const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
-
-    useEffect(() => {
-        if (isReady && expiredUser) {
-            navigationRef.navigate('SignIn');
-        }
-    }, [expiredUser, isReady]);
 
     return (
         <NavigationContainer
@@ -45,6 +39,7 @@ const AppNavigation = () => {
             fallback={<LaunchScreen />}
             onReady={() => setIsReady(true)}>
             <RootNavigator />
+            {isReady && <ExpiredSessionRedirect />}
         </NavigationContainer>
     );
 };

@@ -31,11 +31,7 @@ const RootNavigator = () => {
             ) : (
                 <Stack.Screen name="Onboarding" component={OnboardingScreen} />
             )}
-            <Stack.Screen
-                name="DumpDetail"
-                component={DumpDetailScreen}
-                getId={({params}) => params.dumpId}
-            />
+            <Stack.Screen name="DumpDetail" component={DumpDetailScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="Support" component={SupportScreen} />
             {/* The swipe that dismisses an iOS page sheet would compete with map and photo drags. */}

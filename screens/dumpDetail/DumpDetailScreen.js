@@ -36,7 +36,15 @@ const DumpDetailScreen = ({navigation, route}) => {
     if (query.isPending) {
         return <DumpSkeleton />;
     }
-    return <DumpContent dump={query.data} isCached={query.isError} onRetry={query.refetch} />;
+    // A link can change dumpId in place, and no sheet or scroll position may carry over.
+    return (
+        <DumpContent
+            key={query.data.id}
+            dump={query.data}
+            isCached={query.isError}
+            onRetry={query.refetch}
+        />
+    );
 };
 
 export default DumpDetailScreen;

@@ -12,7 +12,7 @@ const DumpUpdateScreen = ({navigation, route}) => {
     const {t} = useTranslation();
     const query = useDumpQuery(dumpId);
     const [dump, setDump] = useState(query.data);
-    const form = useActionForm({kind, dump, onSaved: navigation.goBack});
+    const form = useActionForm({kind, dump, onSaved: () => navigation.goBack()});
 
     // An expired session erases cached dumps, and the form must outlive that.
     if (query.data && query.data !== dump) {

@@ -16,7 +16,8 @@ const ReportScreen = ({navigation}) => {
     const form = useActionForm({
         kind: duplicate ? 'update' : 'create',
         dump: duplicate,
-        onSaved: () => navigation.popTo('Tabs', {screen: 'Map'})
+        onSaved: reportedPosition =>
+            navigation.popTo('Tabs', {screen: 'Map', params: {reportedPosition}})
     });
     const pinField = form.getFieldProps('pin');
     const dismissedIdsField = form.getFieldProps('dismissedDumpIds');

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-import {useDiscardGuard, useServices} from '../../hooks';
+import {useBackButton, useDiscardGuard, useServices} from '../../hooks';
 import {selectExpiredUser, showToast} from '../../reducers';
 import {normalizeEmail} from '../../utils/accountFields';
 import {
@@ -20,6 +20,7 @@ import FacebookSignIn from './components/FacebookSignIn';
 import ResendCode from './components/ResendCode';
 import SignInForm from './components/SignInForm';
 import SignInHeading from './components/SignInHeading';
+import {useSignInExit} from './hooks/useSignInExit';
 import {useSignInForm} from './hooks/useSignInForm';
 
 /** Route parameters: {reason?: 'clean', next?: {name, params}}. */
@@ -36,16 +37,14 @@ const SignInScreen = ({navigation, route}) => {
         onSignedIn: user => handleSignedIn(user)
     });
     const guard = useDiscardGuard(form.isDirty);
+    const leaveScreen = useSignInExit(next);
+    useBackButton({isEnabled: Boolean(previousStep), onPress: () => changeStep(previousStep)});
     const email = normalizeEmail(form.values.email);
 
     const handleSignedIn = user => {
         guard.disableGuard();
         dispatch(showToast({title: t('signIn.signedIn', {name: user.displayName})}));
-        if (next) {
-            navigation.replace(next.name, next.params);
-        } else {
-            navigation.goBack();
-        }
+        leaveScreen();
     };
 
     return (

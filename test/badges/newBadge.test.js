@@ -1,15 +1,16 @@
 import {screen} from '@testing-library/react-native';
 import {advanceTime, createTestApp, pressControl} from '../support/createTestApp';
 import {TRANSITION_MS} from '../support/durations';
+import {awardBadges} from '../support/serverControls';
 import {storeOwnReport} from '../support/storeQueuedAction';
 
 const earnBadges = async (awardedBadges, routeName) => {
     const app = createTestApp({isSignedIn: true, device: {isAirplaneMode: true}});
-    const {submit_action: submitAction} = app.server.handlers;
-    app.server.handlers.submit_action = request => ({...submitAction(request), awardedBadges});
+    awardBadges(app.server, awardedBadges);
     await storeOwnReport(app);
     await app.launch(routeName);
     await app.setDevice({isAirplaneMode: false});
+    await advanceTime(TRANSITION_MS);
 };
 
 it('presents the badge that an action has earned', async () => {

@@ -1,7 +1,13 @@
 import {screen, within} from '@testing-library/react-native';
 import {navigationRef} from '../../routes';
 import {FAILED_FIELDS} from '../support/buildQueuedAction';
-import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {
+    createTestApp,
+    doubleTapControl,
+    getRouteName,
+    pressControl
+} from '../support/createTestApp';
+import {holdRequests} from '../support/serverControls';
 import {storeQueuedAction} from '../support/storeQueuedAction';
 
 const openNewDump = async (app, fields) => {
@@ -83,8 +89,7 @@ describe('sharing', () => {
         app.services.share.shareText.mockReturnValue(new Promise(() => {}));
         await openNewDump(app);
 
-        await pressControl('Share');
-        await pressControl('Share');
+        await doubleTapControl('Share');
 
         expect(app.services.share.shareText).toHaveBeenCalledTimes(1);
     });
@@ -142,6 +147,17 @@ describe('own unsent action', () => {
         await openDumpOffline(app, {kind: 'clean', ownerId: app.user.id, photos: []});
 
         expect(screen.queryByRole('button', {name: 'Mark cleaned'})).toBeNull();
+    });
+
+    it('offers "Mark cleaned" on a cleaned dump that it will reopen', async () => {
+        const app = createTestApp();
+        const {id: dumpId} = app.server.addDump({status: 'cleaned'});
+        await storeQueuedAction(app, {kind: 'update', payload: {dumpId, anonymous: true}});
+        holdRequests(app.server, 'upload_photo');
+
+        await app.launch('DumpDetail', {dumpId});
+
+        expect(screen.getByRole('button', {name: 'Mark cleaned'})).toBeOnTheScreen();
     });
 
     it('leads from a failed action to My Activity', async () => {

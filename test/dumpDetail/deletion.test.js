@@ -1,5 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
+import {
+    createTestApp,
+    doubleTapControl,
+    getRouteName,
+    pressControl
+} from '../support/createTestApp';
 import {holdRequests, refuseRequests} from '../support/serverControls';
 import {storeQueuedAction} from '../support/storeQueuedAction';
 import {chooseEventOption} from './support';
@@ -53,8 +58,7 @@ it('sends one request on a double tap', async () => {
     holdRequests(app.server, 'delete_event');
     await askToDeleteOwnCleaning(app);
 
-    await pressControl('Delete');
-    await pressControl('Delete');
+    await doubleTapControl('Delete');
 
     expect(app.server.listRequests('delete_event')).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createTestApp, navigateTo, pressControl} from '../support/createTestApp';
+import {createTestApp, doubleTapControl, navigateTo, pressControl} from '../support/createTestApp';
 import {chooseEventOption} from './support';
 
 const AUTHOR = {authorName: 'Igor', authorKey: 'igor-key'};
@@ -37,6 +37,16 @@ describe('flagging', () => {
         expect(app.server.listRequests('flag_event')).toMatchObject([
             {pathParameters: [dump.events[0].id], body: {reason: 'spam'}}
         ]);
+    });
+
+    it('sends one flag on a double tap', async () => {
+        const app = createTestApp();
+        await openFlagSheet(app);
+        await pressControl('It is spam', 'radio');
+
+        await doubleTapControl('Flag and hide');
+
+        expect(app.server.listRequests('flag_event')).toHaveLength(1);
     });
 
     it('hides the note and the photos of the event', async () => {

@@ -1,4 +1,6 @@
+import {submitCredentials} from './support/accountFlow';
 import {API_URL} from './support/addresses';
+import {PASSWORD} from './support/createTestApi';
 import {expect, test} from './support/fixtures';
 import {waitForPin} from './support/mapFeatures';
 import {submitUpdate} from './support/reportFlow';
@@ -42,6 +44,24 @@ test('acceptance check 4: a "Still here" photo reopens a cleaned dump', async ({
 
     await expect(page.getByRole('button', {name: 'Mark cleaned', exact: true})).toBeVisible();
     expect(await api.getDump(dumpId)).toMatchObject({status: 'reported', cleanedAt: null});
+});
+
+test('signed out, "Mark cleaned" leads through Sign-in and back to the dump', async ({
+    page,
+    app,
+    api,
+    emptySite,
+    t
+}) => {
+    const {dumpId} = await api.reportDump(emptySite);
+    const {user} = await api.createAccount('Milan');
+    await app.launch({device: emptySite, path: `/dumps/${dumpId}`});
+
+    await app.pressControl('Mark cleaned');
+    await submitCredentials(app, {email: user.email, password: PASSWORD});
+    await submitUpdate({app, t}, {hasPhoto: false});
+
+    await expect(page.getByTestId('history-event').first()).toHaveText(/Marked cleaned.*Milan/);
 });
 
 test('a link opens its dump', async ({page, app, api}) => {

@@ -1,5 +1,5 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
-import {pressControl, settleUpdates} from '../support/createTestApp';
+import {screen} from '@testing-library/react-native';
+import {doubleTapControl, pressControl, settleUpdates} from '../support/createTestApp';
 import {getLastQuery, holdRequests} from '../support/serverControls';
 import {launchExport} from './support';
 
@@ -66,11 +66,8 @@ it('shows that it is working', async () => {
 it('exports once on a double tap', async () => {
     const app = await launchExport();
     holdRequests(app.server, 'export_csv');
-    const button = screen.getByRole('button', {name: 'Export 3 dumps'});
 
-    await fireEventAsync.press(button);
-    await fireEventAsync.press(button);
-    await settleUpdates();
+    await doubleTapControl('Export 3 dumps');
 
     expect(app.server.listRequests('export_csv')).toHaveLength(1);
 });

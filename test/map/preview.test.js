@@ -1,8 +1,8 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
 import {buildPointFeature} from '../../screens/components/map';
 import {MAX_MAP_ZOOM} from '../../utils/viewports';
+import {emulateBackButton} from '../support/backButton';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
 import {delayResponses} from '../support/serverControls';
 import {fireMapEvent, getMap, launchMap, listFeatures, pressFirstPin} from './support';
@@ -61,12 +61,11 @@ describe('the preview card', () => {
     });
 
     it("closes on Android's back button", async () => {
+        const pressBackButton = emulateBackButton();
         await launchWithDump();
-        const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
         await pressFirstPin();
-        const [, handleBackPress] = addEventListener.mock.lastCall;
 
-        await act(async () => handleBackPress());
+        await pressBackButton();
 
         expect(queryCard()).toBeNull();
     });

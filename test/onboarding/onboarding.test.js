@@ -1,5 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {Dimensions, ScrollView} from 'react-native';
+import {emulateBackButton} from '../support/backButton';
 import {createTestApp, getRouteName, pressControl} from '../support/createTestApp';
 
 const launchFirstTime = async () => {
@@ -87,4 +88,14 @@ it('is not shown again after a restart', async () => {
     await app.restart();
 
     expect(getRouteName()).toBe('Map');
+});
+
+it("returns from the location page to the introduction on Android's back button", async () => {
+    const pressBackButton = emulateBackButton();
+    await launchFirstTime();
+    await pressControl('Skip');
+
+    await pressBackButton();
+
+    expect(screen.getByRole('heading')).toHaveTextContent('See a dump? Snap it.');
 });

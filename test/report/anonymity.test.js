@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {submitCredentials} from '../support/accountFlow';
 import {createTestApp, enterText, getRouteName, pressControl} from '../support/createTestApp';
 import {
     buildPositionToNorth,
@@ -47,6 +48,7 @@ describe('after the session expires', () => {
         jest.setSystemTime(Date.now() + 3_600_000);
         await app.setDevice({isForeground: true});
         await closeSignIn();
+        return app;
     };
 
     it('sends the open report anonymously', async () => {
@@ -66,6 +68,18 @@ describe('after the session expires', () => {
         await expireSessionInCleanForm();
 
         expect(screen.getByLabelText('Note')).toHaveDisplayValue('Two trailers');
+    });
+
+    it('sends the open cleaning after the user has signed in again', async () => {
+        const app = await expireSessionInCleanForm();
+        await pressControl('Sign in');
+        await submitCredentials();
+
+        await pressControl('Submit');
+
+        expect(app.server.receipts).toMatchObject([
+            {user: app.user, event: {note: 'Two trailers'}}
+        ]);
     });
 
     it('asks for sign-in when a cleaning is submitted', async () => {

@@ -1,11 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {
-    advanceTime,
-    createTestApp,
-    enterText,
-    pressControl,
-    settleUpdates
-} from '../support/createTestApp';
+import {advanceTime, createTestApp, enterText, pressControl} from '../support/createTestApp';
 import {TRANSITION_MS} from '../support/durations';
 import {
     buildPositionToNorth,
@@ -20,7 +14,7 @@ const launchNearDumps = async (distancesM, device) => {
     const app = createTestApp({device});
     const dumps = distancesM.map(distanceM => app.server.addDump(buildPositionToNorth(distanceM)));
     await app.launch('Report');
-    await settleUpdates();
+    await advanceTime(TRANSITION_MS);
     return {app, dumps};
 };
 

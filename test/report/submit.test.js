@@ -1,12 +1,12 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
 import {
     createTestApp,
+    doubleTapControl,
     enterText,
     getRouteName,
     navigateTo,
-    pressControl,
-    settleUpdates
+    pressControl
 } from '../support/createTestApp';
 import {holdRequests} from '../support/serverControls';
 import {fillReport, launchReportForm, listSentActions, submitReport, takePhoto} from './support';
@@ -56,13 +56,8 @@ describe('Submit', () => {
     it('queues one report after a double tap', async () => {
         const app = await launchReportForm();
         await fillReport();
-        const button = screen.getByRole('button', {name: 'Submit'});
 
-        await act(async () => {
-            fireEvent.press(button);
-            fireEvent.press(button);
-        });
-        await settleUpdates();
+        await doubleTapControl('Submit');
 
         expect(listSentActions(app)).toHaveLength(1);
     });

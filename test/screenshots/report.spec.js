@@ -161,6 +161,19 @@ defineReportState('camera', MAIN, async ({app, t}) => {
     await waitForText({app, t}, 'camera.hint');
 });
 
+defineReportState('camera-capturing', {}, async ({page, app, t}) => {
+    await page.evaluate(() => {
+        const {CameraView} = window.preview.services;
+        window.preview.services.CameraView = ({ref, ...props}) => {
+            ref.current = {capturePhoto: () => new Promise(() => {})};
+            return CameraView(props);
+        };
+    });
+    await app.pressControl(t('report.photos.camera'));
+    await app.pressControl(t('camera.shutter'));
+    await expect(page.getByRole('button', {name: t('camera.shutter')})).toBeDisabled();
+});
+
 defineReportState('no-camera', {device: {hasCamera: false}}, async ({app, t}) => {
     await app.pressControl(t('report.photos.camera'));
     await waitForText({app, t}, 'camera.unavailableTitle');

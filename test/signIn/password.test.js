@@ -1,14 +1,15 @@
-import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
 import {enterCredentials, readStoredUser, submitCredentials} from '../support/accountFlow';
 import {
+    advanceTime,
     createTestApp,
+    doubleTapControl,
     enterText,
     getRouteName,
-    pressControl,
-    settleUpdates
+    pressControl
 } from '../support/createTestApp';
-import {holdRequests} from '../support/serverControls';
+import {delayResponses, holdRequests} from '../support/serverControls';
 
 const openSignIn = async params => {
     const app = createTestApp();
@@ -124,11 +125,8 @@ it('marks the button busy while the server has not answered', async () => {
 it('sends one request after a double tap', async () => {
     const app = await openSignIn();
     await enterCredentials();
-    const button = screen.getByRole('button', {name: 'Sign in'});
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await settleUpdates();
+    await doubleTapControl('Sign in');
 
     expect(app.server.listRequests('log_in')).toHaveLength(1);
 });
@@ -151,4 +149,30 @@ it('asks before closing with typed text', async () => {
     await pressControl('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('when the answer arrives while the user reads the privacy rules', () => {
+    const RESPONSE_DELAY_MS = 5_000;
+
+    const signInBehindPrivacy = async () => {
+        const app = await openSignIn();
+        delayResponses(app.server, 'log_in', RESPONSE_DELAY_MS);
+        await submitCredentials();
+        await pressControl('Privacy and rules');
+        await advanceTime(RESPONSE_DELAY_MS);
+    };
+
+    it('keeps the rules open', async () => {
+        await signInBehindPrivacy();
+
+        expect(getRouteName()).toBe('Privacy');
+    });
+
+    it('leaves Sign-in once the rules are closed', async () => {
+        await signInBehindPrivacy();
+
+        await pressControl('Close');
+
+        expect(getRouteName()).toBe('Map');
+    });
 });

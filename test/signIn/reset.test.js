@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {emulateBackButton} from '../support/backButton';
 import {createTestApp, enterText, pressControl} from '../support/createTestApp';
 
 const requestCode = async () => {
@@ -66,4 +67,13 @@ it('goes back to the address, so that a typing error can be corrected', async ()
     await pressControl('Back');
 
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(/Jana@Example.org/);
+});
+
+it("goes back one step on Android's back button", async () => {
+    const pressBackButton = emulateBackButton();
+    await requestCode();
+
+    await pressBackButton();
+
+    expect(screen.getByRole('heading', {name: 'Reset your password'})).toBeOnTheScreen();
 });

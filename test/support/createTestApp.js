@@ -1,4 +1,4 @@
-import {act, fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
+import {act, fireEvent, fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import App from '../../App';
 import {createSimulator} from '../../dev/fakes/createSimulator';
@@ -21,6 +21,16 @@ export const settleUpdates = async () => {
 /** Presses the control with the accessible name, once it is on the screen. */
 export const pressControl = async (name, role = 'button') => {
     await fireEventAsync.press(await screen.findByRole(role, {name}));
+    await settleUpdates();
+};
+
+/** Both presses arrive before the next render, so no disabled prop can stop the second. */
+export const doubleTapControl = async name => {
+    const button = await screen.findByRole('button', {name});
+    await act(async () => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
     await settleUpdates();
 };
 

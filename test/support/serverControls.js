@@ -1,4 +1,4 @@
-/** Each function takes the stand-in server and an operationId of openapi.json. */
+/** Inspects and alters the stand-in server. An operationId is one of openapi.json. */
 
 import {HttpError} from '../standInServer/HttpError';
 
@@ -19,4 +19,10 @@ export const delayResponses = (server, operationId, delayMs) => {
         const response = handleRequest(request);
         return new Promise(resolve => setTimeout(resolve, delayMs, response));
     };
+};
+
+/** Every accepted action earns the badges with the codes awardedBadges. */
+export const awardBadges = (server, awardedBadges) => {
+    const submitAction = server.handlers.submit_action;
+    server.handlers.submit_action = request => ({...submitAction(request), awardedBadges});
 };

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
+import {Keyboard, Modal, View} from 'react-native';
 import ActionSheet, {useScrollHandlers} from 'react-native-actions-sheet';
 import {GestureHandlerRootView, LegacyScrollView} from 'react-native-gesture-handler';
 import {createThemedStyles, Radius, Spacing} from '../theme';
@@ -45,6 +45,8 @@ const OpenSheet = ({visible, onClose, onHidden, ...currentContent}) => {
 
     useEffect(() => {
         if (visible) {
+            // ActionSheet avoids only a keyboard that opens after it.
+            Keyboard.dismiss();
             sheetRef.current.show();
         } else {
             isClosedByCallerRef.current = true;

@@ -1,15 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../../hooks';
 import {ConfirmSheet} from '../../components';
-import {useDeleteEventMutation} from '../hooks/useDeleteEventMutation';
+import {useEventDeletion} from '../hooks/useEventDeletion';
 
 const DeleteEventSheet = ({dump, event, onClose}) => {
     const {t} = useTranslation();
     const {formatError} = useFormatters();
-    const {mutate, reset, isPending, isSuccess, error} = useDeleteEventMutation(dump);
+    const {send, clearResult, isPending, isSuccess, error} = useEventDeletion({
+        dump,
+        eventId: event?.id,
+        onSuccess: () => handleClose()
+    });
 
     const handleClose = () => {
-        reset();
+        clearResult();
         onClose();
     };
 
@@ -25,7 +29,7 @@ const DeleteEventSheet = ({dump, event, onClose}) => {
             confirmLabel={t('dumpDetail.delete.confirm')}
             isBusy={isPending || isSuccess}
             error={error && formatError(error.code)}
-            onConfirm={() => mutate(event.id, {onSuccess: handleClose})}
+            onConfirm={send}
             onCancel={handleClose}
         />
     );

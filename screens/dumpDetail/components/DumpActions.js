@@ -10,7 +10,8 @@ const DumpActions = ({dump, unsentActions}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const user = useSelector(selectUser);
-    const canMarkCleaned = dump.status === 'reported' && unsentActions[0]?.kind !== 'clean';
+    const [lastAction] = unsentActions;
+    const canMarkCleaned = lastAction ? lastAction.kind !== 'clean' : dump.status === 'reported';
 
     const handleMarkCleaned = () => {
         const next = {name: 'DumpUpdate', params: {kind: 'clean', dumpId: dump.id}};

@@ -1,10 +1,9 @@
-import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useApiClient} from '../../../api/client';
 import {FLAG_REASONS, flagEvent} from '../../../api/events';
-import {useFormatters} from '../../../hooks';
+import {useFormatters, useRequest} from '../../../hooks';
 import {hideEvent, showToast} from '../../../reducers';
 import {Button, Notice, RadioGroup} from '../../components';
 
@@ -14,18 +13,15 @@ const FlagForm = ({eventId, onClose}) => {
     const dispatch = useDispatch();
     const client = useApiClient();
     const [reason, setReason] = useState(null);
-    const {mutate, isPending, isSuccess, error} = useMutation({
-        mutationFn: () => flagEvent(client, {eventId, reason}),
-        onSuccess: () => {
+    const {send, isPending, isSuccess, error} = useRequest({
+        sendRequest: async () => {
+            // Hiding does not wait for the server, so that it also works offline.
+            dispatch(hideEvent(eventId));
+            await flagEvent(client, {eventId, reason});
             dispatch(showToast({title: t('dumpDetail.flag.sent')}));
-        }
+        },
+        onSuccess: onClose
     });
-
-    // Hiding does not wait for the server, so that it also works offline.
-    const handleSend = () => {
-        dispatch(hideEvent(eventId));
-        mutate(undefined, {onSuccess: onClose});
-    };
 
     return (
         <>
@@ -49,7 +45,7 @@ const FlagForm = ({eventId, onClose}) => {
                 label={error ? t('common.retry') : t('dumpDetail.flag.send')}
                 disabled={reason === null}
                 isBusy={isPending || isSuccess}
-                onPress={handleSend}
+                onPress={send}
             />
             <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
         </>

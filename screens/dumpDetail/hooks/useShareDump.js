@@ -1,7 +1,6 @@
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {useServices} from '../../../hooks';
+import {useExclusiveCallback, useServices} from '../../../hooks';
 import {showToast} from '../../../reducers';
 import {formatCoordinates} from '../../../utils/geography';
 
@@ -10,16 +9,14 @@ export const useShareDump = dump => {
     const {t} = useTranslation();
     const dispatch = useDispatch();
     const {config, share} = useServices();
-    const {mutate, isPending} = useMutation({
-        mutationFn: message => share.shareText(message),
-        onError: () => dispatch(showToast({tone: 'error', title: t('dumpDetail.share.failed')}))
-    });
 
-    return () => {
-        if (!isPending) {
-            const coordinates = formatCoordinates(dump);
-            const url = `${config.apiUrl}/share/${dump.id}`;
-            mutate(t(`dumpDetail.share.message.${dump.status}`, {coordinates, url}));
+    return useExclusiveCallback(async () => {
+        const coordinates = formatCoordinates(dump);
+        const url = `${config.apiUrl}/share/${dump.id}`;
+        try {
+            await share.shareText(t(`dumpDetail.share.message.${dump.status}`, {coordinates, url}));
+        } catch {
+            dispatch(showToast({tone: 'error', title: t('dumpDetail.share.failed')}));
         }
-    };
+    });
 };

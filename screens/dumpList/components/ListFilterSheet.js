@@ -1,27 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AreaField, createThemedStyles, FilterSheet, useSheetLock} from '../../components';
+import {AreaField, createThemedStyles, FilterSheet, useModalNavigation} from '../../components';
 
 const ListFilterSheet = ({visible, summary, onClose}) => {
     const {t} = useTranslation();
     const styles = useStyles();
-    const navigation = useNavigation();
-    const [isPickerRequested, setIsPickerRequested] = useState(false);
-    // CountryPicker is a modal, which iOS cannot present until the sheet has closed.
-    const {hasLock, releaseLock} = useSheetLock(isPickerRequested);
-
-    useEffect(() => {
-        if (hasLock) {
-            setIsPickerRequested(false);
-            releaseLock();
-            navigation.navigate('CountryPicker');
-        }
-    }, [hasLock, navigation, releaseLock]);
+    const openModal = useModalNavigation();
 
     const handlePickCountry = () => {
         onClose();
-        setIsPickerRequested(true);
+        openModal('CountryPicker');
     };
 
     const hasExactCount = summary?.totalCount > 0 && !summary.exceedsLimit;

@@ -8,6 +8,7 @@ import {selectViewport, setViewport} from '../../../reducers';
 import {MAP_IMAGES, Spacing, useDumpSource, useTheme} from '../../components';
 import {getMapStatus} from '../getMapStatus';
 import {useMapSources} from '../hooks/useMapSources';
+import {useReportedPin} from '../hooks/useReportedPin';
 import {useSelection} from '../hooks/useSelection';
 import {useUncoveredPin} from '../hooks/useUncoveredPin';
 import {useUserPosition} from '../hooks/useUserPosition';
@@ -33,6 +34,7 @@ const DumpMap = () => {
     const {selection, handleMapPress, clearSelection} = useSelection(mapRef);
     const sources = useMapSources({dumps, fix: userPosition.fix, selection});
     const layout = useUncoveredPin(mapRef, selection?.position);
+    useReportedPin(mapRef);
     // In a compact layout, the top controls and the card would cover the whole map.
     const hasTopControls = !selection || !isCompactLayout;
 

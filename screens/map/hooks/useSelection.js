@@ -1,7 +1,7 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useState} from 'react';
-import {BackHandler} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useBackButton} from '../../../hooks';
 import {selectStatusFilter, selectViewport} from '../../../reducers';
 import {getFeaturePosition} from '../../components';
 import {resolveClusterPress} from '../resolveClusterPress';
@@ -16,18 +16,8 @@ export const useSelection = mapRef => {
     // The new filter may hide the selected pin.
     useEffect(() => setSelection(null), [statusFilter]);
 
-    useFocusEffect(
-        useCallback(() => {
-            if (!selection) {
-                return undefined;
-            }
-            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-                setSelection(null);
-                return true;
-            });
-            return () => subscription.remove();
-        }, [selection])
-    );
+    const clearSelection = () => setSelection(null);
+    useBackButton({isEnabled: selection !== null, onPress: clearSelection});
 
     const handleClusterPress = async cluster => {
         const map = mapRef.current;
@@ -53,5 +43,5 @@ export const useSelection = mapRef => {
         }
     };
 
-    return {selection, handleMapPress, clearSelection: () => setSelection(null)};
+    return {selection, handleMapPress, clearSelection};
 };

@@ -1,6 +1,6 @@
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '../../../hooks';
+import {useFormatters, useHasTransitionEnded} from '../../../hooks';
 import {Button, createThemedStyles, DumpCard, Sheet} from '../../components';
 import {useDuplicates} from '../hooks/useDuplicates';
 
@@ -12,6 +12,7 @@ const DuplicateSheet = ({pin, dismissedIds, onSelect, onDismiss}) => {
     const {t} = useTranslation();
     const styles = useStyles();
     const {formatDistance} = useFormatters();
+    const hasTransitionEnded = useHasTransitionEnded();
     const [skippedIds, setSkippedIds] = useState([]);
     const dumps = useDuplicates(pin).filter(
         ({id}) => !dismissedIds.includes(id) && !skippedIds.includes(id)
@@ -21,7 +22,7 @@ const DuplicateSheet = ({pin, dismissedIds, onSelect, onDismiss}) => {
 
     return (
         <Sheet
-            visible={dumps.length > 0}
+            visible={hasTransitionEnded && dumps.length > 0}
             title={
                 dumps.length > 1 ? t('report.duplicate.titleSeveral') : t('report.duplicate.title')
             }

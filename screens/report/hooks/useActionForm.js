@@ -21,7 +21,7 @@ const hasUserInput = ({photos, pin, size, types, note}) =>
  * @param {object} options
  * @param {'create' | 'update' | 'clean'} options.kind
  * @param {?import('../../../api/schema').DumpListItem} options.dump Null for a create.
- * @param {() => void} options.onSaved Leaves the screen.
+ * @param {(position: {lat: number, lng: number}) => void} options.onSaved Leaves the screen.
  */
 export const useActionForm = ({kind, dump, onSaved}) => {
     const {t} = useTranslation();
@@ -47,9 +47,10 @@ export const useActionForm = ({kind, dump, onSaved}) => {
     const openSignIn = () => navigation.navigate('SignIn', {reason: 'clean'});
 
     const saveAction = async values => {
+        const draft = buildActionDraft({kind, dump, values, user});
         setSaveState('saving');
         try {
-            await queue.enqueueAction(buildActionDraft({kind, dump, values, user}));
+            await queue.enqueueAction(draft);
         } catch {
             setSaveState('failed');
             return;
@@ -57,7 +58,7 @@ export const useActionForm = ({kind, dump, onSaved}) => {
         const message = isOnline ? undefined : t('report.savedOffline');
         dispatch(showToast({title: t('report.saved'), message}));
         discardGuard.disableGuard();
-        onSaved();
+        onSaved({lat: draft.location.lat, lng: draft.location.lng});
     };
 
     const submitForm = useExclusiveCallback(async () => {

@@ -1,9 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
-import {useExclusiveCallback, usePermission, useServices} from '../../../hooks';
+import {useExclusiveCallback, usePermission, useRouteResult, useServices} from '../../../hooks';
 import {setPermissionStatus} from '../../../reducers';
 import {PermissionDeniedError} from '../../../services/errors';
-import {useRouteResult} from './useRouteResult';
 
 /** Opens the camera and the gallery, and adds their photos to photoList, a result of usePhotos. */
 export const usePhotoSources = photoList => {

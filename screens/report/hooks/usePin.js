@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
-import {useLocation} from '../../../hooks';
+import {useLocation, useRouteResult} from '../../../hooks';
 import {isZeroPosition} from '../../../utils/geography';
 import {
     createGpsPin,
@@ -9,7 +9,6 @@ import {
     isAwayFromFix,
     shouldFollowGps
 } from '../pinRules';
-import {useRouteResult} from './useRouteResult';
 
 /** Sets a report's pin from the GPS, the mini-map and the pin picker. */
 export const usePin = ({pin, photos, onChange}) => {

@@ -1,0 +1,20 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {useRouteResult} from '../../../hooks';
+import {selectStatusFilter, selectViewport, updateFilters} from '../../../reducers';
+import {isWithinBounds} from '../../../utils/viewports';
+
+/** Brings a report that was just submitted into view, whatever the viewport and the filter. */
+export const useReportedPin = mapRef => {
+    const dispatch = useDispatch();
+    const viewport = useSelector(selectViewport);
+    const statusFilter = useSelector(selectStatusFilter);
+
+    useRouteResult('reportedPosition', position => {
+        if (statusFilter === 'cleaned') {
+            dispatch(updateFilters({status: 'all'}));
+        }
+        if (viewport && !isWithinBounds(position, viewport.bounds)) {
+            mapRef.current.moveCamera({center: position});
+        }
+    });
+};
