@@ -65,6 +65,12 @@ def get_field_path(detail: Mapping[str, Any]) -> str:
     return ".".join(path) if path and detail["type"] != "json_invalid" else source
 
 
+def report_tmpdir_error(error: OSError) -> ApiError:
+    """Logs the failed write of a temporary file, and returns the error for the client."""
+    logger.error("Cannot write to TMPDIR: %s", error.strerror)
+    return ApiError(503, "unavailable", "the upload cannot be buffered")
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
@@ -81,8 +87,7 @@ def add_error_handlers(app: FastAPI) -> None:
         # FastAPI reports a failed write of an upload's temporary file as a 400, which the app
         # would not retry.
         if isinstance(error.__cause__, OSError) and error.status_code == HTTPStatus.BAD_REQUEST:
-            logger.error("Cannot write to TMPDIR: %s", error.__cause__.strerror)
-            return ApiError(503, "unavailable", "the upload cannot be buffered").build_response()
+            return report_tmpdir_error(error.__cause__).build_response()
         code = HTTPStatus(error.status_code).name.lower()
         return ApiError(error.status_code, code, error.detail, error.headers).build_response()
 

@@ -111,3 +111,12 @@ async def test_full_temporary_directory_is_a_retryable_error(client, monkeypatch
     response = await post_photo(client, build_image().ljust(1_500_000))
 
     assert get_error(response) == (503, "unavailable")
+
+
+async def test_full_temporary_directory_during_encoding_is_a_retryable_error(client, monkeypatch):
+    error = OSError(errno.ENOSPC, "No space left on device")
+    monkeypatch.setattr("greenpin.photos.encoding.TemporaryFile", Mock(side_effect=error))
+
+    response = await post_photo(client, build_image())
+
+    assert get_error(response) == (503, "unavailable")
