@@ -14,7 +14,7 @@ from greenpin.actions.router import router as actions_router
 from greenpin.activity.router import router as activity_router
 from greenpin.badges.router import router as badges_router
 from greenpin.config import Settings
-from greenpin.database import create_database_engine, create_session_factory
+from greenpin.database import create_database_engine, create_read_engine, create_session_factory
 from greenpin.dumps.router import router as dumps_router
 from greenpin.errors import ERROR_RESPONSES, add_error_handlers
 from greenpin.events.router import router as events_router
@@ -39,6 +39,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     database_url = app.state.settings.database_url
     engine = create_database_engine(database_url)
     app.state.session_factory = create_session_factory(engine)
+    app.state.read_engine = create_read_engine(engine)
     app.state.live_hub = LiveHub()
     listener = asyncio.create_task(app.state.live_hub.run_listener(database_url))
     yield

@@ -141,3 +141,10 @@ async def test_full_queue_cancels_only_the_slow_subscription():
             fast.frames.get_nowait()
 
     assert (slow.cancel_scope.cancel_called, fast.cancel_scope.cancel_called) == (True, False)
+
+
+async def test_first_tile_request_after_lost_connections_succeeds(client, database):
+    await client.get("/tiles/0/0/0")
+    terminate_other_connections(database)
+
+    assert (await client.get("/tiles/0/0/0")).status_code == 200
