@@ -1,14 +1,13 @@
 """Opaque keyset cursors: the sort value and id of a page's last row, as base64url JSON."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, FiniteFloat, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import RowMapping
 
 from greenpin.errors import ApiError
 from greenpin.schemas import PAGE_SIZE
@@ -21,7 +20,7 @@ TIME_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 DISTANCE_KEY_ADAPTER = TypeAdapter(tuple[FiniteFloat, UUID])
 
 
-def build_page_fields(rows: Sequence[RowMapping], *, sort_column: str) -> dict[str, object]:
+def build_page_fields(rows: Sequence[Mapping[Any, Any]], *, sort_column: str) -> dict[str, object]:
     """Returns the fields of a Page. The query of rows must have the limit PAGE_QUERY_LIMIT."""
     items = rows[:PAGE_SIZE]
     has_next_page = len(rows) > PAGE_SIZE

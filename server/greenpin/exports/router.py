@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from greenpin.dependencies import SessionDep, SettingsDep
+from greenpin.dependencies import ReadConnectionDep, SettingsDep
 from greenpin.exports.csv_format import build_csv
 from greenpin.exports.geojson_format import build_geojson
 from greenpin.exports.schemas import CsvQuery
@@ -19,11 +19,11 @@ GEOJSON_MEDIA_TYPE = "application/geo+json"
     "/export.csv", response_class=Response, responses={200: {"content": {CSV_MEDIA_TYPE: {}}}}
 )
 async def export_csv(
-    query: Annotated[CsvQuery, Query()], session: SessionDep, settings: SettingsDep
+    query: Annotated[CsvQuery, Query()], connection: ReadConnectionDep, settings: SettingsDep
 ) -> Response:
     """Exports the matching dumps, newest first. More than 10,000 give 422 export_too_large."""
     content = await build_csv(
-        session,
+        connection,
         dump_filter=query.build_filter(),
         delimiter=query.delimiter,
         public_url=settings.public_url,
@@ -37,11 +37,11 @@ async def export_csv(
     responses={200: {"content": {GEOJSON_MEDIA_TYPE: {}}}},
 )
 async def export_geojson(
-    query: Annotated[FilterQuery, Query()], session: SessionDep, settings: SettingsDep
+    query: Annotated[FilterQuery, Query()], connection: ReadConnectionDep, settings: SettingsDep
 ) -> Response:
     """Exports the same rows and columns as /export.csv, as point features."""
     content = await build_geojson(
-        session, dump_filter=query.build_filter(), public_url=settings.public_url
+        connection, dump_filter=query.build_filter(), public_url=settings.public_url
     )
     return build_download_response(content, media_type=GEOJSON_MEDIA_TYPE, extension="geojson")
 

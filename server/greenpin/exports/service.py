@@ -7,14 +7,15 @@ from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import Row, Text, cast, func, literal, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from greenpin.database import AnySelect
 from greenpin.dumps.service import PUBLIC_DUMP_COLUMNS
 from greenpin.errors import ApiError
 from greenpin.pages.urls import build_share_url
 from greenpin.photos.urls import build_photo_url
 from greenpin.search.filters import DumpFilter
-from greenpin.search.queries import AnySelect, execute_search, select_newest_dumps
+from greenpin.search.queries import execute_search, select_newest_dumps
 from greenpin.search.schemas import MAX_EXPORT_ROW_COUNT
 
 # The connection's time zone is UTC.
@@ -49,9 +50,9 @@ def select_export_rows(*, dump_filter: DumpFilter, public_url: str) -> AnySelect
 
 
 async def load_export_rows(
-    session: AsyncSession, *, statement: AnySelect
+    connection: AsyncConnection, *, statement: AnySelect
 ) -> Sequence[Row[*tuple[Any, ...]]]:
-    rows = (await execute_search(session, statement=statement)).all()
+    rows = (await execute_search(connection, statement=statement)).all()
     if len(rows) > MAX_EXPORT_ROW_COUNT:
         message = (
             f"more than {MAX_EXPORT_ROW_COUNT} dumps match; narrow bbox, country, status, types, "

@@ -4,12 +4,12 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from geoalchemy2 import Geometry, WKBElement
-from sqlalchemy import Computed, ForeignKey, Index, text
+from sqlalchemy import Computed, Double, ForeignKey, Index, column, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from greenpin.enums import BadgeCode, DumpSize, DumpStatus, EventKind, WasteType
-from greenpin.geography import WGS84_SRID
+from greenpin.geography import WGS84_SRID, build_unit_vector
 from greenpin.models.base import Base, build_enum_type
 
 # Web Mercator column and row on a 65,536 x 65,536 grid: the map cells of zoom 13.
@@ -25,22 +25,20 @@ class Dump(Base):
     __mapper_args__: Mapping[str, Any] = {"eager_defaults": True}
     __table_args__ = (
         Index("ix_dumps_geography", text("geography(location)"), postgresql_using="gist"),
-        # These two find the nearest dumps of a distant box or country without visiting others.
+        Index("ix_dumps_location", "location", postgresql_using="gist"),
+        # Finds the nearest dumps, also of a distant country or box, without visiting others.
         Index(
-            "ix_dumps_location_geography",
-            "location",
-            text("geography(location)"),
-            postgresql_using="gist",
-        ),
-        Index(
-            "ix_dumps_country_code_geography",
+            "ix_dumps_unit_vector",
+            text("cube(unit_vector)"),
             "country_code",
-            text("geography(location)"),
+            "location",
             postgresql_using="gist",
         ),
+        Index(None, "types", postgresql_using="gin"),
         Index(None, "country_code", "created_at", "id"),
-        Index(None, "cell_x", "cell_y"),
-        Index(None, "lat", "lng"),
+        # With the included columns, a tile reads no table page for its single dumps.
+        Index(None, "cell_x", "cell_y", postgresql_include=["lat", "lng", "status", "id"]),
+        Index(None, "lat", "lng", postgresql_include=["status", "id"]),
         Index(None, "created_at", "id"),
     )
 
@@ -50,6 +48,11 @@ class Dump(Base):
     location: Mapped[WKBElement] = mapped_column(
         Geometry("POINT", srid=WGS84_SRID, spatial_index=False),
         Computed(f"ST_SetSRID(ST_MakePoint(lng, lat), {WGS84_SRID})", persisted=True),
+        deferred=True,
+    )
+    unit_vector: Mapped[list[float]] = mapped_column(
+        ARRAY(Double),
+        Computed(build_unit_vector(lat=column("lat"), lng=column("lng")), persisted=True),
         deferred=True,
     )
     cell_x: Mapped[int] = mapped_column(Computed(CELL_X_SQL, persisted=True))

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from greenpin.dependencies import SessionDep, SettingsDep
+from greenpin.dependencies import ReadConnectionDep, SettingsDep
 from greenpin.errors import ApiError
 from greenpin.open311.catalogue import (
     FEED_PATH,
@@ -44,19 +44,24 @@ async def get_service_definition(service_code: str, extension: Extension) -> Res
 async def list_service_requests(
     extension: Extension,
     query: Annotated[ServiceRequestQuery, Query()],
-    session: SessionDep,
+    connection: ReadConnectionDep,
     settings: SettingsDep,
 ) -> Response:
-    requests = await search_service_requests(session, query=query, public_url=settings.public_url)
+    requests = await search_service_requests(
+        connection, query=query, public_url=settings.public_url
+    )
     return build_response(requests, root_tag="service_requests", extension=extension)
 
 
 @router.get("/requests/{service_request_id}.{extension}")
 async def get_service_request(
-    service_request_id: UUID, extension: Extension, session: SessionDep, settings: SettingsDep
+    service_request_id: UUID,
+    extension: Extension,
+    connection: ReadConnectionDep,
+    settings: SettingsDep,
 ) -> Response:
     requests = await load_service_requests(
-        session, dump_filter=DumpFilter(ids=[service_request_id]), public_url=settings.public_url
+        connection, dump_filter=DumpFilter(ids=[service_request_id]), public_url=settings.public_url
     )
     if not requests:
         raise ApiError(404, "not_found", f"service_request_id {service_request_id} was not found")

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import RowMapping
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from greenpin.dumps.service import PUBLIC_DUMP_COLUMNS
 from greenpin.enums import DumpStatus
@@ -27,16 +27,18 @@ REQUEST_STATUSES: dict[DumpStatus, RequestStatus] = {
 
 
 async def search_service_requests(
-    session: AsyncSession, *, query: ServiceRequestQuery, public_url: str
+    connection: AsyncConnection, *, query: ServiceRequestQuery, public_url: str
 ) -> list[ServiceRequest]:
     # The standard lets service_request_id override every other parameter.
     if query.service_request_id:
         dump_filter = DumpFilter(ids=query.service_request_id)
-        return await load_service_requests(session, dump_filter=dump_filter, public_url=public_url)
+        return await load_service_requests(
+            connection, dump_filter=dump_filter, public_url=public_url
+        )
     for service_code in query.service_code:
         check_service_code(service_code)
     return await load_service_requests(
-        session,
+        connection,
         dump_filter=build_filter(query),
         public_url=public_url,
         limit=query.page_size,
@@ -61,7 +63,7 @@ def build_filter(query: ServiceRequestQuery) -> DumpFilter:
 
 
 async def load_service_requests(
-    session: AsyncSession,
+    connection: AsyncConnection,
     *,
     dump_filter: DumpFilter,
     public_url: str,
@@ -71,7 +73,7 @@ async def load_service_requests(
     statement = select_newest_dumps(
         columns=PUBLIC_DUMP_COLUMNS, dump_filter=dump_filter, limit=limit, offset=offset
     )
-    rows = await execute_search(session, statement=statement)
+    rows = await execute_search(connection, statement=statement)
     return [build_service_request(dump, public_url=public_url) for dump in rows.mappings()]
 
 

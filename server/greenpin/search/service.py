@@ -1,7 +1,9 @@
 """Lists and counts the dumps that match a filter."""
 
-from sqlalchemy import func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from collections.abc import Sequence
+
+from sqlalchemy import RowMapping, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from greenpin.cursors import (
     PAGE_QUERY_LIMIT,
@@ -14,44 +16,41 @@ from greenpin.dumps.service import PUBLIC_DUMP_COLUMNS
 from greenpin.enums import DumpStatus, WasteType
 from greenpin.models import Dump
 from greenpin.search.filters import DumpFilter
-from greenpin.search.queries import (
-    AnySelect,
-    apply_filter,
-    build_distance_column,
-    execute_search,
-    select_nearest_dumps,
-    select_newest_dumps,
-)
+from greenpin.search.nearest import CHORD_LENGTH, convert_chord_to_metres, load_nearest_dumps
+from greenpin.search.queries import apply_filter, execute_search, select_newest_dumps
 from greenpin.search.schemas import MAX_EXPORT_ROW_COUNT, DumpSummary, ListQuery
 
 
-async def load_dump_page(session: AsyncSession, *, query: ListQuery) -> DumpPage:
-    statement = select_page_rows(query=query, limit=PAGE_QUERY_LIMIT)
-    rows = (await execute_search(session, statement=statement)).mappings().all()
-    sort_column = "distance_m" if query.sort == "distance" else "created_at"
-    return DumpPage.model_validate(build_page_fields(rows, sort_column=sort_column))
+async def load_dump_page(connection: AsyncConnection, *, query: ListQuery) -> DumpPage:
+    # Pydantic tries the alias of each field first, and a RowMapping is slow on a missing key.
+    dumps = [dict(row) for row in await load_page_rows(connection, query=query)]
+    if query.lat is not None:
+        for dump in dumps:
+            dump["distance_m"] = convert_chord_to_metres(dump["chord_length"])
+    sort_column = "chord_length" if query.sort == "distance" else "created_at"
+    return DumpPage.model_validate(build_page_fields(dumps, sort_column=sort_column))
 
 
-def select_page_rows(*, query: ListQuery, limit: int) -> AnySelect:
-    columns = list(PUBLIC_DUMP_COLUMNS)
-    if query.lat is not None and query.lng is not None:
-        columns.append(build_distance_column(lat=query.lat, lng=query.lng))
+async def load_page_rows(connection: AsyncConnection, *, query: ListQuery) -> Sequence[RowMapping]:
+    origin = {"origin_lat": query.lat, "origin_lng": query.lng}
     if query.sort == "distance":
-        return select_nearest_dumps(
-            columns=columns,
+        return await load_nearest_dumps(
+            connection,
+            origin=origin,
             dump_filter=query.build_filter(),
-            limit=limit,
             after_key=decode_distance_cursor(query.cursor) if query.cursor else None,
         )
-    return select_newest_dumps(
-        columns=columns,
+    statement = select_newest_dumps(
+        columns=PUBLIC_DUMP_COLUMNS if query.lat is None else [*PUBLIC_DUMP_COLUMNS, CHORD_LENGTH],
         dump_filter=query.build_filter(),
-        limit=limit,
+        limit=PAGE_QUERY_LIMIT,
         after_key=decode_time_cursor(query.cursor) if query.cursor else None,
     )
+    result = await execute_search(connection, statement=statement, parameters=origin)
+    return result.mappings().all()
 
 
-async def summarize_dumps(session: AsyncSession, *, dump_filter: DumpFilter) -> DumpSummary:
+async def summarize_dumps(connection: AsyncConnection, *, dump_filter: DumpFilter) -> DumpSummary:
     matches = apply_filter(select(Dump.status, Dump.types), dump_filter=dump_filter)
     dumps = select(matches).limit(MAX_EXPORT_ROW_COUNT + 1).subquery()
     statement = select(
@@ -62,7 +61,7 @@ async def summarize_dumps(session: AsyncSession, *, dump_filter: DumpFilter) -> 
             for waste_type in WasteType
         ),
     )
-    counts = (await execute_search(session, statement=statement)).mappings().one()
+    counts = (await execute_search(connection, statement=statement)).mappings().one()
     return DumpSummary(
         total_count=counts["total"],
         exceeds_limit=counts["total"] > MAX_EXPORT_ROW_COUNT,

@@ -84,6 +84,14 @@ async def test_rows_are_newest_first(client, database):
     assert [row["id"] for row in await export_rows(client)] == dump_ids[::-1]
 
 
+async def test_every_row_ends_with_crlf(client, database):
+    insert_dumps(database, 2)
+
+    response = await client.get("/export.csv")
+
+    assert [line[-2:] for line in response.text.splitlines(keepends=True)] == ["\r\n"] * 3
+
+
 @pytest.mark.parametrize("delimiter", SEPARATORS)
 @pytest.mark.parametrize("note", ['Łódź, "za mostem"\ndruga linia', "<b>1.5 m</b>; a=b"])
 async def test_note_survives_a_csv_reader(client, delimiter, note):

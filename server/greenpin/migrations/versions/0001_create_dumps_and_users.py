@@ -119,7 +119,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["created_by"], ["users.id"], name="fk_dumps_created_by"),
         sa.PrimaryKeyConstraint("id", name="pk_dumps"),
     )
-    op.create_index("ix_dumps_cell_x_cell_y", "dumps", ["cell_x", "cell_y"])
+    op.create_index(
+        "ix_dumps_cell_x_cell_y",
+        "dumps",
+        ["cell_x", "cell_y"],
+        postgresql_include=["lat", "lng", "status", "id"],
+    )
     op.create_index("ix_dumps_created_at_id", "dumps", ["created_at", "id"])
     op.create_index("ix_dumps_created_by", "dumps", ["created_by"])
     op.create_index(
@@ -128,7 +133,9 @@ def upgrade() -> None:
         [sa.literal_column("geography(location)")],
         postgresql_using="gist",
     )
-    op.create_index("ix_dumps_lat_lng", "dumps", ["lat", "lng"])
+    op.create_index(
+        "ix_dumps_lat_lng", "dumps", ["lat", "lng"], postgresql_include=["status", "id"]
+    )
     op.create_index("ix_dumps_location", "dumps", ["location"], postgresql_using="gist")
     op.create_index("ix_dumps_updated_at", "dumps", ["updated_at"])
     op.create_table(

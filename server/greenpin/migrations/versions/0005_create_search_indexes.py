@@ -8,19 +8,22 @@ down_revision = "0004"
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS cube")
     # Lets a GiST index include the text column country_code.
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
-    geography = sa.text("geography(location)")
-    op.drop_index("ix_dumps_location")
-    op.create_index(
-        "ix_dumps_location_geography", "dumps", ["location", geography], postgresql_using="gist"
+    unit_vector = sa.Computed(
+        "ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]", persisted=True
+    )
+    op.add_column(
+        "dumps", sa.Column("unit_vector", sa.ARRAY(sa.Double()), unit_vector, nullable=False)
     )
     op.create_index(
-        "ix_dumps_country_code_geography",
+        "ix_dumps_unit_vector",
         "dumps",
-        ["country_code", geography],
+        [sa.text("cube(unit_vector)"), "country_code", "location"],
         postgresql_using="gist",
     )
+    op.create_index("ix_dumps_types", "dumps", ["types"], postgresql_using="gin")
     op.create_index(
         "ix_dumps_country_code_created_at_id", "dumps", ["country_code", "created_at", "id"]
     )
