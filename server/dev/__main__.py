@@ -1,29 +1,16 @@
 """Prepares the development database and serves the API on loopback."""
 
 import asyncio
-import os
-import socket
 import sys
 
 import uvicorn
 
 from dev.app import create_development_app
 from dev.database import DatabaseSetupError, prepare_database
+from dev.ports import HOST, check_port_is_free
 from dev.seed.service import seed_database_if_empty
 from dev.settings import DevelopmentSettings
 from greenpin.config import SettingsError, load_settings
-
-HOST = "127.0.0.1"
-
-
-def check_port_is_free(port: int) -> None:
-    try:
-        socket.create_server((HOST, port)).close()
-    except OSError as error:
-        raise SettingsError(
-            f"Cannot listen on port {port}: stop the process that uses it, or set API_PORT "
-            f"({os.strerror(error.errno or 0)})"
-        ) from error
 
 
 def main() -> None:

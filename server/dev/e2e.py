@@ -4,27 +4,14 @@ import os
 import signal
 import subprocess
 import sys
-import time
 from contextlib import ExitStack
 from tempfile import TemporaryDirectory
 from threading import Event
 
-import httpx
-
 from dev.database import DatabaseSetupError, create_temporary_database
+from dev.ports import wait_until_healthy
 from dev.settings import DevelopmentSettings
 from greenpin.config import SettingsError, load_settings
-
-
-def wait_until_healthy(process: subprocess.Popen[bytes], port: int) -> None:
-    while process.poll() is None:
-        try:
-            httpx.get(f"http://127.0.0.1:{port}/health", trust_env=False)
-        except httpx.TransportError:
-            time.sleep(0.1)
-        else:
-            return
-    sys.exit(f"The server on port {port} exited with code {process.returncode}")
 
 
 def serve_until_signal(settings: DevelopmentSettings) -> None:

@@ -38,9 +38,16 @@ def create_production_app() -> FastAPI:
     return app
 
 
-def run_server(*, settings: ProductionSettings, host: str, port: int, worker_count: int) -> None:
+def run_server(
+    *,
+    settings: ProductionSettings,
+    host: str,
+    port: int,
+    worker_count: int,
+    app_factory: str = "greenpin.production.app:create_production_app",
+) -> None:
     uvicorn.run(
-        "greenpin.production.app:create_production_app",
+        app_factory,
         factory=True,
         host=host,
         port=port,
