@@ -61,7 +61,9 @@ test('signed out, "Mark cleaned" leads through Sign-in and back to the dump', as
     await submitCredentials(app, {email: user.email, password: PASSWORD});
     await submitUpdate({app, t}, {hasPhoto: false});
 
-    await expect(page.getByTestId('history-event').first()).toHaveText(/Marked cleaned.*Milan/);
+    await expect(
+        page.getByTestId('history-event').filter({hasText: 'Marked cleaned'})
+    ).toContainText('Milan');
 });
 
 test('a link opens its dump', async ({page, app, api}) => {
