@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI, Response
 
 from greenpin.accounts.auth_router import router as auth_router
 from greenpin.accounts.facebook import FacebookVerifier
@@ -71,20 +71,26 @@ def create_app(
     return app
 
 
+async def forbid_caching(response: Response) -> None:
+    """Keeps account data out of a phone's HTTP cache, which outlives a sign-out."""
+    response.headers["Cache-Control"] = "no-store"
+
+
 def include_routers(app: FastAPI, *, limiter: IpRateLimiter) -> None:
     limit_requests = limiter.build_dependencies
+    no_store = [Depends(forbid_caching)]
     app.include_router(tiles_router)
     app.include_router(photos_router, dependencies=limit_requests("photos", "POST"))
     # /dumps/summary must be matched before /dumps/{dump_id}.
     app.include_router(search_router, dependencies=limit_requests("search", "GET", "HEAD"))
-    app.include_router(dumps_router)
-    app.include_router(actions_router, dependencies=limit_requests("actions", "POST"))
+    app.include_router(dumps_router, dependencies=no_store)
+    app.include_router(actions_router, dependencies=no_store + limit_requests("actions", "POST"))
     app.include_router(events_router)
     app.include_router(moderation_router, dependencies=limit_requests("flags", "POST"))
-    app.include_router(auth_router, dependencies=limit_requests("sign_in", "POST"))
-    app.include_router(accounts_router)
-    app.include_router(activity_router)
-    app.include_router(badges_router)
+    app.include_router(auth_router, dependencies=no_store + limit_requests("sign_in", "POST"))
+    app.include_router(accounts_router, dependencies=no_store)
+    app.include_router(activity_router, dependencies=no_store)
+    app.include_router(badges_router, dependencies=no_store)
     app.include_router(exports_router, dependencies=limit_requests("exports", "GET", "HEAD"))
     app.include_router(support_router, dependencies=limit_requests("support", "POST"))
     app.include_router(pages_router)
