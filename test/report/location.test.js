@@ -23,7 +23,7 @@ describe('GPS', () => {
     it('opens the pin picker from the mini-map while it is locating', async () => {
         await launchReportForm({device: {gps: 'searching'}});
 
-        await pressControl('Tap to place the pin yourself');
+        await pressControl('Tap to place the pin');
 
         expect(getRouteName()).toBe('PinPicker');
     });

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../../../hooks';
 import {Touchable} from '../controls';
 import {Spacing} from '../theme';
 import {BodyText, CaptionText} from '../typography';
@@ -17,12 +18,13 @@ const ActionSummary = ({
     children
 }) => {
     const {t} = useTranslation();
+    const isNarrowScreen = useIsNarrowScreen();
     const Container = onPress ? Touchable : View;
     return (
         <Container accessible onPress={onPress} style={styles.row}>
             <EventThumbnail kind={eventKind} url={thumbnailUrl} localUri={localUri} />
             <View style={styles.texts}>
-                <View style={styles.titleLine}>
+                <View style={isNarrowScreen ? styles.stackedTitle : styles.titleLine}>
                     <BodyText weight="semiBold">{t(`activity.kind.${eventKind}`)}</BodyText>
                     <SyncStatePill syncState={syncState} />
                 </View>
@@ -36,6 +38,7 @@ const ActionSummary = ({
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: Spacing.md, padding: Spacing.md},
     texts: {flex: 1, gap: Spacing.xxs},
+    stackedTitle: {alignItems: 'flex-start', gap: Spacing.xxs},
     titleLine: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     card: {alignSelf: 'stretch', borderRadius: Radius.card},
     singleCard: {flexDirection: 'row'},
     header: {flexDirection: 'row', alignItems: 'center'},
-    title: {flex: 1, paddingHorizontal: Spacing.md},
+    title: {flex: 1, paddingHorizontal: Spacing.md, paddingVertical: Spacing.sm},
     // The target overlaps the padding of its neighbour, which leaves more width for text.
     closeButton: {marginLeft: -Spacing.md}
 });
