@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {DEMO_TOWN_CENTER} from '../../dev/fakes/createSimulator';
 import {advanceTime, getRouteName, navigateTo, pressControl} from '../support/createTestApp';
 import {
@@ -174,4 +174,12 @@ describe('a pin placed by hand', () => {
 
         expect(listSentActions(app)).toMatchObject([{...DEMO_TOWN_CENTER, accuracyM: 8}]);
     });
+});
+
+it('asks the user to zoom in while the mini-map is too coarse to place a pin', async () => {
+    await launchReportForm();
+
+    await fireEventAsync(getPinMap(), 'viewportChange', {center: DEMO_TOWN_CENTER, zoom: 5});
+
+    expect(screen.getByText('Zoom in to the exact spot')).toBeOnTheScreen();
 });

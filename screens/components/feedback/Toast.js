@@ -6,11 +6,13 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useAnnouncement} from '../../../hooks';
 import {dismissToast, selectToast} from '../../../reducers';
 import {Icon} from '../graphics';
-import {ControlSize, createThemedStyles, IconSize, Radius, Shadow, Spacing} from '../theme';
+import {createThemedStyles, IconSize, Radius, Shadow, Spacing} from '../theme';
 import {BodyText, CaptionText} from '../typography';
 
 const SHORT_DURATION_MS = 2_500;
 const LONG_DURATION_MS = 6_000;
+// Clears the tab bar and the map's two buttons, and a button bar of two rows.
+const BOTTOM_OFFSET = 196;
 const TONE_ICONS = {success: 'checkmark-circle', info: 'information-circle', error: 'alert-circle'};
 
 /** Shows the toast that was last dispatched with showToast. */
@@ -38,37 +40,42 @@ const Toast = () => {
             role="status"
             entering={FadeIn}
             exiting={FadeOut}
-            style={[styles.toast, {top: insets.top + Spacing.xs}]}>
-            <Icon name={TONE_ICONS[toast.tone]} size={IconSize.lg} color="background" />
-            <View style={styles.texts}>
-                <BodyText weight="semiBold" color="background">
-                    {toast.title}
-                </BodyText>
-                {toast.message ? (
-                    <CaptionText color="background">{toast.message}</CaptionText>
-                ) : null}
+            style={[styles.container, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+            <View style={styles.toast}>
+                <Icon name={TONE_ICONS[toast.tone]} size={IconSize.lg} color="background" />
+                <View style={styles.texts}>
+                    <BodyText weight="semiBold" color="background">
+                        {toast.title}
+                    </BodyText>
+                    {toast.message ? (
+                        <CaptionText color="background">{toast.message}</CaptionText>
+                    ) : null}
+                </View>
             </View>
         </Animated.View>
     );
 };
 
 const useStyles = createThemedStyles(colors => ({
-    toast: {
+    container: {
         position: 'absolute',
-        left: Spacing.md,
-        right: Spacing.md,
-        minHeight: ControlSize.button + Spacing.xs,
+        left: Spacing.lg,
+        right: Spacing.lg,
+        alignItems: 'center',
+        pointerEvents: 'none'
+    },
+    toast: {
+        maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: Spacing.md,
         paddingHorizontal: Spacing.lg,
-        paddingVertical: Spacing.sm,
+        paddingVertical: Spacing.md,
         backgroundColor: colors.textPrimary,
-        borderRadius: Radius.card,
-        boxShadow: Shadow.floating,
-        pointerEvents: 'none'
+        borderRadius: Radius.sheet,
+        boxShadow: Shadow.floating
     },
-    texts: {flex: 1}
+    texts: {flexShrink: 1}
 }));
 
 export default Toast;

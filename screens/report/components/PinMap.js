@@ -20,6 +20,8 @@ import {
 
 const PIN_WIDTH = 34;
 const PIN_ZOOM = 16;
+// Below this zoom, a fingertip covers several streets.
+const MIN_PRECISE_ZOOM = 13;
 const WORLD_CAMERA = {center: {lat: 30, lng: 10}, zoom: 1};
 
 const buildPinCamera = ({lat, lng}) => ({center: {lat, lng}, zoom: PIN_ZOOM});
@@ -31,6 +33,13 @@ const buildInitialCamera = (pin, viewport) => {
     return viewport ? {center: viewport.center, zoom: viewport.zoom} : WORLD_CAMERA;
 };
 
+const getDragHintKey = (pin, zoom) => {
+    if (zoom < MIN_PRECISE_ZOOM) {
+        return 'report.location.zoomIn';
+    }
+    return pin ? 'report.location.dragToAdjust' : 'report.location.dragToPlace';
+};
+
 /** A draggable map under a fixed centre pin, which is faint while pin is null. */
 const PinMap = ({pin, hint, onDrag, style, children}) => {
     const {t} = useTranslation();
@@ -40,7 +49,7 @@ const PinMap = ({pin, hint, onDrag, style, children}) => {
     const viewport = useSelector(selectViewport);
     const mapRef = useRef(null);
     const [initialCamera] = useState(() => buildInitialCamera(pin, viewport));
-    const dragHint = pin ? t('report.location.dragToAdjust') : t('report.location.dragToPlace');
+    const [zoom, setZoom] = useState(initialCamera.zoom);
 
     useEffect(() => {
         // moveCamera during a drag would interrupt the gesture.
@@ -57,12 +66,13 @@ const PinMap = ({pin, hint, onDrag, style, children}) => {
                 colorScheme={colorScheme}
                 initialCamera={initialCamera}
                 onDrag={onDrag}
+                onViewportChange={settledViewport => setZoom(settledViewport.zoom)}
                 style={StyleSheet.absoluteFill}
             />
             <View style={styles.hintRow}>
                 <View style={styles.hint}>
                     <LabelText maxFontSizeMultiplier={MaxFontScale.mapHint}>
-                        {hint ?? dragHint}
+                        {hint ?? t(getDragHintKey(pin, zoom))}
                     </LabelText>
                 </View>
             </View>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {requestResetCode} from '../../../api/auth';
 import {useApiClient} from '../../../api/client';
@@ -13,8 +13,11 @@ const ResendCode = ({email}) => {
     const client = useApiClient();
     const request = useRequest({
         sendRequest: () => requestResetCode(client, {email}),
-        onSuccess: () =>
-            dispatch(showToast({title: t('signIn.resent'), message: t('signIn.resentHint')}))
+        onSuccess: () => {
+            // The keyboard would cover the toast.
+            Keyboard.dismiss();
+            dispatch(showToast({title: t('signIn.resent'), message: t('signIn.resentHint')}));
+        }
     });
     return (
         <View style={styles.container}>
