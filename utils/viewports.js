@@ -1,4 +1,8 @@
 export const MAX_MAP_ZOOM = 19;
+// Shows single buildings, and separates pins that are about 50 m apart.
+export const PIN_ZOOM = 16;
+// Below this zoom, a fingertip covers several streets.
+export const MIN_STREET_ZOOM = 14;
 
 const wrapLongitude = lng => (Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360));
 

@@ -1,7 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {useRouteResult} from '../../../hooks';
 import {selectStatusFilter, selectViewport, updateFilters} from '../../../reducers';
-import {isWithinBounds} from '../../../utils/viewports';
+import {PIN_ZOOM} from '../../../utils/viewports';
 
 /** Brings a report that was just submitted into view, whatever the viewport and the filter. */
 export const useReportedPin = mapRef => {
@@ -13,8 +13,10 @@ export const useReportedPin = mapRef => {
         if (statusFilter === 'cleaned') {
             dispatch(updateFilters({status: 'all'}));
         }
-        if (viewport && !isWithinBounds(position, viewport.bounds)) {
-            mapRef.current.moveCamera({center: position});
-        }
+        // At a lower zoom, a cluster would absorb the new pin.
+        mapRef.current.moveCamera({
+            center: position,
+            zoom: Math.max(viewport?.zoom ?? 0, PIN_ZOOM)
+        });
     });
 };

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useServices} from '../../../hooks';
 import {selectViewport} from '../../../reducers';
+import {MIN_STREET_ZOOM, PIN_ZOOM} from '../../../utils/viewports';
 import {
     ControlSize,
     createThemedStyles,
@@ -19,9 +20,6 @@ import {
 } from '../../components';
 
 const PIN_WIDTH = 34;
-const PIN_ZOOM = 16;
-// Below this zoom, a fingertip covers several streets.
-const MIN_PRECISE_ZOOM = 13;
 const WORLD_CAMERA = {center: {lat: 30, lng: 10}, zoom: 1};
 
 const buildPinCamera = ({lat, lng}) => ({center: {lat, lng}, zoom: PIN_ZOOM});
@@ -34,7 +32,7 @@ const buildInitialCamera = (pin, viewport) => {
 };
 
 const getDragHintKey = (pin, zoom) => {
-    if (zoom < MIN_PRECISE_ZOOM) {
+    if (zoom < MIN_STREET_ZOOM) {
         return 'report.location.zoomIn';
     }
     return pin ? 'report.location.dragToAdjust' : 'report.location.dragToPlace';

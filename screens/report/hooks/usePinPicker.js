@@ -7,10 +7,8 @@ import {useDiscardGuard, useExclusiveCallback} from '../../../hooks';
 import {selectViewport} from '../../../reducers';
 import {formatCoordinates} from '../../../utils/geography';
 import {parseCoordinates} from '../../../utils/parseCoordinates';
+import {MIN_STREET_ZOOM} from '../../../utils/viewports';
 import {createManualPin} from '../pinRules';
-
-// Below this zoom, the centre of the Map tab is too vague to propose as a dump's position.
-const MIN_STREET_ZOOM = 14;
 
 const pickerSchema = object({
     coordinates: string().test((text, {createError}) => {
