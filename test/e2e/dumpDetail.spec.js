@@ -42,8 +42,10 @@ test('acceptance check 4: a "Still here" photo reopens a cleaned dump', async ({
     await app.pressControl('Still here + new photo');
     await submitUpdate({app, t});
 
+    await expect
+        .poll(() => api.getDump(dumpId))
+        .toMatchObject({status: 'reported', cleanedAt: null});
     await expect(page.getByRole('button', {name: 'Mark cleaned', exact: true})).toBeVisible();
-    expect(await api.getDump(dumpId)).toMatchObject({status: 'reported', cleanedAt: null});
 });
 
 test('signed out, "Mark cleaned" leads through Sign-in and back to the dump', async ({
