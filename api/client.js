@@ -24,7 +24,9 @@ const rejectUnparsedBody = response => {
  * @param {string} options.apiUrl
  * @param {import('axios').AxiosAdapter} options.httpAdapter
  * @param {string} options.installId
- * @param {{getToken: () => ?string, expireToken: (token: string) => Promise<void>}} options.session
+ * @param {object} options.session
+ * @param {() => ?string} options.session.getToken
+ * @param {(token: string, errorCode: string) => Promise<void>} options.session.expireToken
  */
 export const createApiClient = ({apiUrl, httpAdapter, installId, session}) => {
     const client = axios.create({
@@ -43,10 +45,11 @@ export const createApiClient = ({apiUrl, httpAdapter, installId, session}) => {
 
     client.interceptors.response.use(rejectUnparsedBody, async error => {
         const authorization = error.config?.headers.get('Authorization');
-        if (error.response?.status === 401 && authorization) {
-            await session.expireToken(authorization.replace('Bearer ', ''));
+        const apiError = convertToApiError(error);
+        if (apiError.status === 401 && authorization) {
+            await session.expireToken(authorization.replace('Bearer ', ''), apiError.code);
         }
-        throw convertToApiError(error);
+        throw apiError;
     });
 
     return client;

@@ -1,9 +1,11 @@
 import {resetCallerQueries} from '../api/invalidation';
 import {clearNewBadges, expireUser, selectUser, setUser} from '../reducers';
+import {createEmitter} from '../utils/createEmitter';
 
 /** Restores the session. The store holds only its user, never its token. */
 export const loadSession = async ({sessionStorage, store, queryClient}) => {
     const storedSession = await sessionStorage.readSession();
+    const accountDeletions = createEmitter();
     let token = storedSession?.token ?? null;
     store.dispatch(setUser(storedSession?.user ?? null));
 
@@ -41,10 +43,18 @@ export const loadSession = async ({sessionStorage, store, queryClient}) => {
         },
         signOut: () => endSession(setUser(null)),
         /** Ignores a rejectedToken that has already been replaced. */
-        expireToken: async rejectedToken => {
-            if (rejectedToken === token) {
+        expireToken: async (rejectedToken, errorCode) => {
+            if (rejectedToken !== token) {
+                return;
+            }
+            if (errorCode === 'account_deleted') {
+                accountDeletions.emit(getUserId());
+                await endSession(setUser(null));
+            } else {
                 await endSession(expireUser());
             }
-        }
+        },
+        /** Reports a deletion on another device, or one whose response was lost, by user id. */
+        subscribeToAccountDeletion: accountDeletions.subscribe
     };
 };

@@ -40,6 +40,7 @@ export const startQueue = async ({
     addCleanup(onlineManager.subscribe(isOnline => isOnline && queue.sendNow()));
     addCleanup(focusManager.subscribe(isForeground => isForeground && queue.sendNow()));
     addCleanup(subscribeToSelector(store, state => selectUser(state)?.id, queue.sendNow));
+    addCleanup(session.subscribeToAccountDeletion(queue.removeOwner));
     queue.sendNow();
     return queue;
 };

@@ -10,7 +10,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from greenpin.accounts.tokens import UnauthorizedError, authenticate_token
+from greenpin.accounts.tokens import AccountDeletedError, UnauthorizedError, authenticate_token
 from greenpin.config import Settings
 from greenpin.dependencies import SessionDep, SettingsDep
 from greenpin.errors import ApiError
@@ -51,7 +51,7 @@ async def lock_caller(session: AsyncSession, *, caller: Caller) -> None:
     await acquire_lock(session, space=LockSpace.CALLER, key=derive_lock_key(caller.primary_hash))
     # The previous holder of the lock may have been the account's deletion.
     if caller.user and not await session.scalar(select(exists().where(User.id == caller.user.id))):
-        raise UnauthorizedError("the account has been deleted")
+        raise AccountDeletedError
 
 
 async def get_caller(

@@ -15,8 +15,15 @@ TOKEN_LIFETIME = timedelta(days=30)
 
 
 class UnauthorizedError(ApiError):
-    def __init__(self, message: str) -> None:
-        super().__init__(401, "unauthorized", message, {"WWW-Authenticate": "Bearer"})
+    def __init__(self, message: str, code: str = "unauthorized") -> None:
+        super().__init__(401, code, message, {"WWW-Authenticate": "Bearer"})
+
+
+class AccountDeletedError(UnauthorizedError):
+    """Its code tells the app not to hold the account's queued reports for a new sign-in."""
+
+    def __init__(self) -> None:
+        super().__init__("the bearer token's account has been deleted", "account_deleted")
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -43,6 +50,8 @@ async def authenticate_token(session: AsyncSession, *, token: str, settings: Set
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the bearer token is invalid or expired") from error
     user = await session.get(User, UUID(claims["sub"]))
-    if user is None or user.token_version != claims["version"] or user.banned_at is not None:
+    if user is None:
+        raise AccountDeletedError
+    if user.token_version != claims["version"] or user.banned_at is not None:
         raise UnauthorizedError("the bearer token has been revoked")
     return user

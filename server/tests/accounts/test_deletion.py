@@ -20,7 +20,7 @@ from tests.photos.images import post_photo
 async def test_deletion_revokes_the_token(user_client):
     (await user_client.delete("/me")).raise_for_status()
 
-    assert get_error(await user_client.get("/me")) == (401, "unauthorized")
+    assert get_error(await user_client.get("/me")) == (401, "account_deleted")
 
 
 async def test_dump_stays_with_its_note_and_photo_but_no_author(client, user_client):
@@ -104,5 +104,5 @@ async def test_upload_is_refused_if_the_account_is_deleted_during_its_encoding(
 
     response = await post_photo(user_client, build_image())
 
-    assert get_error(response) == (401, "unauthorized")
+    assert get_error(response) == (401, "account_deleted")
     assert count_rows(database, "photos") == 0
